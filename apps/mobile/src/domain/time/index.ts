@@ -1,0 +1,3 @@
+export * from './durations';
+export * from './localDay';
+export { moment } from './moment';

@@ -1,0 +1,2 @@
+// moment ships its locales without declarations.
+declare module 'moment/locale/it';
