@@ -1,0 +1,64 @@
+import { foldText } from '../text/foldText';
+import type {
+  Accessory,
+  AccessoryInfo,
+  AccessoryKind,
+  AccessoryState,
+  StateChange,
+} from './accessory.typings';
+
+const ENTRANCE_KINDS: readonly AccessoryKind[] = ['garage', 'gate', 'entry'];
+const LOW_BATTERY_PERCENT = 20;
+
+const VITAL_NAME = new RegExp(
+  '(^|[^a-z])(' +
+    'fridge|refrigerator|freezer|router|modem|server|nas|ups|wi-?fi|network|internet|' +
+    'home ?assistant|aquarium|fish ?tank|sump|boiler|cpap|oxygen|medical|' +
+    'frigo|frigorifer[oi]|congelator[ei]|surgelator[ei]|acquari[oi]|caldaia|ossigeno|rete' +
+    ')s?($|[^a-z])',
+);
+
+/** The tap rule: a tap toggles these, and opens the controls of everything else. */
+export function togglesOnTap({ type }: Pick<AccessoryInfo, 'type'>): boolean {
+  return type === 'light' || type === 'outlet';
+}
+
+/** A cover that people can walk through. */
+export function isEntrance({ kind }: Pick<AccessoryInfo, 'kind'>): boolean {
+  return ENTRANCE_KINDS.includes(kind);
+}
+
+/** Keeps people out, so its state is never shown before the platform reports it. */
+export function guardsHome(accessory: Pick<AccessoryInfo, 'type' | 'kind'>): boolean {
+  return accessory.type === 'lock' || accessory.type === 'alarm' || isEntrance(accessory);
+}
+
+/** Such a change asks first by every path, and is never part of a bulk action or an undo. */
+export function letsPeopleIn(accessory: Pick<AccessoryInfo, 'kind'>, change: StateChange): boolean {
+  if (change.locked === false || change.alarm === 'disarmed') return true;
+  return isEntrance(accessory) && (change.open === true || (change.position ?? 0) > 0);
+}
+
+export function needsCode({ traits }: Pick<AccessoryInfo, 'traits'>, change: StateChange): boolean {
+  if (!traits.code) return false;
+  return traits.code.toSecure || change.locked === false || change.alarm === 'disarmed';
+}
+
+/** The user's own choice wins; without one, an outlet is protected by what its name says. */
+export function isProtected(accessory: AccessoryInfo, choice: boolean | undefined): boolean {
+  return accessory.type === 'outlet' && (choice ?? VITAL_NAME.test(foldText(accessory.name)));
+}
+
+/** Groups repeat their members, and screens and settings are not the home's devices. */
+export function isCounted({ traits }: Pick<AccessoryInfo, 'traits'>): boolean {
+  return !traits.group && !traits.auxiliary;
+}
+
+/** What "3 on" counts. */
+export function isOn(accessory: Accessory): boolean {
+  return accessory.state.on === true && isCounted(accessory);
+}
+
+export function hasLowBattery({ battery, batteryLow }: AccessoryState): boolean {
+  return batteryLow ?? (battery !== undefined && battery <= LOW_BATTERY_PERCENT);
+}
