@@ -12,10 +12,17 @@ export interface Bounds {
   height: number;
 }
 
+export interface Segment {
+  /** One end. */
+  a: Point;
+  /** The other end. */
+  b: Point;
+}
+
 export interface Shape {
-  /** The outer ring, without a closing point. */
+  /** The outer ring, clockwise on screen, without a closing point. */
   outline: Point[];
-  /** Rings cut out of it. */
+  /** Rings cut out of it, running the other way. */
   holes: Point[][];
 }
 
@@ -34,9 +41,9 @@ export interface RoomGeometry {
   clearance: number;
 }
 
-/** A straight run of wall, with its own footprint so that runs meet in clean corners. */
+/** A straight run of outer wall, the wall at an opening, or a stretch of joined inner walls. */
 export interface WallPiece {
-  /** Its footprint. */
+  /** Its footprint, clockwise on screen. It has no holes, but may be concave. */
   outline: Point[];
   /** Unit vector out of the building, or null for an inner wall. */
   outward: Point | null;
@@ -71,9 +78,11 @@ export interface FloorGeometry {
   rooms: RoomGeometry[];
   /** The building's outline to the outer face of its walls, without outdoor rooms and trays. */
   footprint: Shape[];
+  /** All walls as one mass, before openings are cut out. */
+  solidWalls: Shape[];
   /** All walls as one mass, with openings cut out. */
   walls: Shape[];
-  /** Doors, windows and passages. */
+  /** Doors, windows and passages. One with no wall near it is left out. */
   openings: OpeningGeometry[];
   /** As stored. */
   furniture: Furniture[];
