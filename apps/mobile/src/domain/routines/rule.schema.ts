@@ -1,0 +1,144 @@
+import * as v from 'valibot';
+
+import type { AccessoryAction, Metric } from '../accessory/accessory.typings';
+import { DAY, WEEKDAYS } from '../time';
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_SUN_OFFSET_MIN = 12 * 60;
+
+/** The states that an automation can wait for or depend on. */
+export const WATCHED_STATES = [
+  'on',
+  'off',
+  'open',
+  'closed',
+  'locked',
+  'unlocked',
+  'detected',
+  'clear',
+  'disarmed',
+  'home',
+  'away',
+  'night',
+  'triggered',
+] as const;
+
+const finite = v.pipe(v.number(), v.finite());
+const percent = v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(100)));
+const id = v.pipe(v.string(), v.nonEmpty());
+const name = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH));
+/** Milliseconds after 00:00 on the home's clocks. */
+const timeOfDay = v.pipe(v.number(), v.minValue(0), v.maxValue(DAY - 1));
+const weekdays = v.pipe(v.array(v.picklist(WEEKDAYS)), v.nonEmpty());
+
+const actionSchema: v.GenericSchema<AccessoryAction> = v.object({
+  accessoryId: id,
+  state: v.object({
+    on: v.optional(v.boolean()),
+    brightness: percent,
+    color: v.optional(v.object({ hue: finite, saturation: finite })),
+    kelvin: v.optional(finite),
+    speed: percent,
+    mode: v.optional(v.picklist(['off', 'heat', 'cool', 'heatCool', 'auto', 'dry', 'fan'])),
+    targetTemp: v.optional(finite),
+    targetLow: v.optional(finite),
+    targetHigh: v.optional(finite),
+    open: v.optional(v.boolean()),
+    position: percent,
+    tilt: percent,
+    locked: v.optional(v.boolean()),
+    alarm: v.optional(v.picklist(['home', 'away', 'night', 'vacation', 'custom', 'disarmed'])),
+  }),
+});
+
+const thresholdSchema = v.object({
+  kind: v.literal('threshold'),
+  /** A sensor, or a thermostat for its own reading. */
+  accessoryId: id,
+  /** What is compared. */
+  metric: v.picklist(['temp', 'humidity', 'aqi', 'co2', 'pm25'] satisfies Metric[]),
+  /** The side of `value` that counts. */
+  side: v.picklist(['above', 'below']),
+  /** In the app's units. */
+  value: finite,
+});
+
+const stateSchema = v.object({
+  kind: v.literal('state'),
+  /** The accessory to watch. */
+  accessoryId: id,
+  /** The state that counts. */
+  state: v.picklist(WATCHED_STATES),
+});
+
+export const draftTriggerSchema = v.variant('kind', [
+  v.object({ kind: v.literal('time'), timeOfDay, weekdays }),
+  v.object({
+    kind: v.literal('sun'),
+    /** What it follows. */
+    event: v.picklist(['sunrise', 'sunset']),
+    /** Negative for before. */
+    offsetMin: v.pipe(finite, v.minValue(-MAX_SUN_OFFSET_MIN), v.maxValue(MAX_SUN_OFFSET_MIN)),
+  }),
+  thresholdSchema,
+  stateSchema,
+]);
+
+export const draftConditionSchema = v.variant('kind', [
+  /** From `after` until `before`, across midnight if that comes first. Equal times mean all day. */
+  v.object({ kind: v.literal('time'), after: timeOfDay, before: timeOfDay, weekdays }),
+  v.object({ kind: v.literal('sun'), isUp: v.boolean() }),
+  thresholdSchema,
+  stateSchema,
+]);
+
+export const sceneDraftSchema = v.object({
+  id: v.nullable(id),
+  name,
+  actions: v.pipe(v.array(actionSchema), v.nonEmpty()),
+});
+
+export const automationDraftSchema = v.pipe(
+  v.object({
+    /** Null for a new automation. */
+    id: v.nullable(id),
+    /** 1–40 characters. */
+    name,
+    /** What starts it. */
+    trigger: draftTriggerSchema,
+    /** All must hold. */
+    conditions: v.array(draftConditionSchema),
+    /** A scene to run. */
+    sceneId: v.nullable(id),
+    /** States to bring about, after the scene. */
+    actions: v.array(actionSchema),
+  }),
+  v.forward(
+    v.partialCheck(
+      [['sceneId'], ['actions']],
+      (draft) => draft.sceneId !== null || draft.actions.length > 0,
+    ),
+    ['actions'],
+  ),
+);
+
+export const skipSchema = v.object({
+  /** Unique. */
+  id,
+  /** The automation that sits one run out. */
+  automationId: id,
+  /** When that run was due, in epoch milliseconds. */
+  occurrence: finite,
+  /** Epoch milliseconds. */
+  createdAt: finite,
+  /** While the automation has to be off. */
+  pause: v.object({ from: finite, to: finite }),
+});
+
+export type WatchedState = (typeof WATCHED_STATES)[number];
+export type ThresholdTest = v.InferOutput<typeof thresholdSchema>;
+export type StateTest = v.InferOutput<typeof stateSchema>;
+export type DraftTrigger = v.InferOutput<typeof draftTriggerSchema>;
+export type DraftCondition = v.InferOutput<typeof draftConditionSchema>;
+export type AutomationDraft = v.InferOutput<typeof automationDraftSchema>;
+export type SkipOnce = v.InferOutput<typeof skipSchema>;
