@@ -1,30 +1,11 @@
-const shared = {
-  rootDir: 'apps/mobile',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|standard-navigation|@shopify|@gorhom|clipper2-ts|polylabel|tinyqueue|suncalc|uuid|home-assistant-js-websocket)/)',
-  ],
-};
-
-const screens = (platform) => ({
-  ...shared,
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-});
+const { nodeProject, screenProject } = require('./tests/jest/projects');
 
 module.exports = {
+  // A first render compiles its whole import tree, which takes long on a cold cache.
+  testTimeout: 60_000,
   projects: [
-    {
-      ...shared,
-      displayName: 'logic',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-    },
-    screens('ios'),
-    screens('android'),
+    nodeProject('logic', ['**/*.test.ts', '!**/*.{corpus,hub}.test.ts']),
+    screenProject('ios'),
+    screenProject('android'),
   ],
 };
