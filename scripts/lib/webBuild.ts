@@ -1,0 +1,36 @@
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { runExpo } from './expo';
+import { hashFiles, listAppSources, listFiles } from './files';
+import { APP_DIR, CACHE_DIR, DIST_DIR, ROOT_DIR } from './paths';
+
+const STAMP_FILE = path.join(CACHE_DIR, 'web-build');
+
+function listInputs(): string[] {
+  return [
+    ...listAppSources(),
+    ...listFiles(path.join(APP_DIR, 'public')),
+    ...listFiles(__dirname),
+    ...['app.config.ts', 'metro.config.js'].map((name) => path.join(APP_DIR, name)),
+    path.join(ROOT_DIR, 'package-lock.json'),
+  ];
+}
+
+function isBuiltFrom(stamp: string): boolean {
+  return (
+    existsSync(path.join(DIST_DIR, 'index.html')) &&
+    existsSync(STAMP_FILE) &&
+    readFileSync(STAMP_FILE, 'utf8') === stamp
+  );
+}
+
+/** Writes the production site to `apps/mobile/dist`, unless no input has changed. */
+export async function buildWeb(): Promise<void> {
+  const stamp = hashFiles(listInputs());
+  if (isBuiltFrom(stamp)) return;
+
+  rmSync(STAMP_FILE, { force: true });
+  runExpo(['export', '--platform', 'web', '--output-dir', DIST_DIR]);
+  mkdirSync(CACHE_DIR, { recursive: true });
+  writeFileSync(STAMP_FILE, stamp);
+}
