@@ -1,0 +1,59 @@
+import type { Locator, Page } from '@playwright/test';
+import moment from 'moment-timezone';
+import { TIME_ZONE } from './browser';
+
+export interface HubLogin {
+  /** As typed into the address field. */
+  url: string;
+  /** A long-lived access token. */
+  token: string;
+}
+
+/**
+ * Sets the page's clock, which then runs on, also across reloads. `time` is "21:30" for today, or
+ * "2027-03-28 02:30", in the home's zone. Returns it in epoch milliseconds.
+ */
+export async function setTime(page: Page, time: string): Promise<number> {
+  const instant = moment.tz(
+    time,
+    ['H:mm', 'YYYY-MM-DD H:mm', 'YYYY-MM-DD H:mm:ss'],
+    true,
+    TIME_ZONE,
+  );
+  if (!instant.isValid()) throw new Error(`"${time}" is neither HH:mm nor YYYY-MM-DD HH:mm`);
+  await page.clock.setSystemTime(instant.valueOf());
+  return instant.valueOf();
+}
+
+/** From a fresh install to the demo home's map, and on to `route` if there is one. */
+export async function openDemo(
+  page: Page,
+  { at, route }: { at?: string; route?: string } = {},
+): Promise<void> {
+  if (at) await setTime(page, at);
+  await page.goto('/');
+  await page.getByTestId('start-demo').click();
+  await page.getByTestId('map').waitFor();
+  if (route && route !== '/') await page.goto(route);
+}
+
+/** From a fresh install to the hub's answer to the address and token. */
+export async function submitHubLogin(page: Page, hub: HubLogin): Promise<void> {
+  await page.goto('/');
+  await page.getByTestId('start-hub').click();
+  await page.getByTestId('hub-address').fill(hub.url);
+  await page.getByTestId('hub-token').fill(hub.token);
+  await page.getByTestId('hub-connect').click();
+}
+
+/** From a fresh install to the map of a hub's home, laid out automatically. */
+export async function connectHub(page: Page, hub: HubLogin): Promise<void> {
+  await submitHubLogin(page, hub);
+  await page.getByTestId('home-choice').first().click();
+  await page.getByTestId('plan-auto').click();
+  await page.getByTestId('map').waitFor();
+}
+
+export function getMarker(page: Page, accessoryId: string): Locator {
+  return page.getByTestId(`marker-${accessoryId}`);
+}

@@ -1,0 +1,3 @@
+import { buildWeb } from '../../scripts/lib/webBuild';
+
+export default buildWeb;

@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+export * from './accessibility';
+export * from './browser';
+export * from './fixtures';
+export * from './flows';
+export * from './gestures';
+export * from './pixels';
