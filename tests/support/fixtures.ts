@@ -1,9 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { serveSite } from '../../bin/serveSite';
+import { startSeededHub, type SeededHub, type SeededHubOptions } from './seededHub';
 
 interface TestFixtures {
   /** Lets console errors that match pass, for a test that causes them on purpose. */
   allowErrors: (...patterns: RegExp[]) => void;
+  /** Starts a seeded hub that ends with the test. */
+  seededHub: (options?: SeededHubOptions) => Promise<SeededHub>;
 }
 
 interface WorkerFixtures {
@@ -22,6 +25,19 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   baseURL: ({ siteUrl }, use) => use(siteUrl),
+
+  seededHub: async ({ context, allowErrors }, use) => {
+    const hubs: SeededHub[] = [];
+    await use(async (options) => {
+      const hub = await startSeededHub(options);
+      hubs.push(hub);
+      // The browser itself logs each link that fails, and these hubs fail on purpose.
+      allowErrors(new RegExp(`^WebSocket connection to '${hub.url.replace('http', 'ws')}/`));
+      return hub;
+    });
+    await Promise.all(context.pages().map((page) => page.close()));
+    await Promise.all(hubs.map((hub) => hub.close()));
+  },
 
   allowErrors: [
     async ({ context }, use) => {

@@ -5,3 +5,4 @@ export * from './fixtures';
 export * from './flows';
 export * from './gestures';
 export * from './pixels';
+export * from './seededHub';
