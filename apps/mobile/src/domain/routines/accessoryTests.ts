@@ -1,4 +1,5 @@
 import type { AccessoryInfo, AccessoryState } from '../accessory/accessory.typings';
+import { readMetric } from '../comfort/comfortBands';
 import type { StateTest, ThresholdTest, WatchedState } from './rule.schema';
 
 const ALARM_STATES: WatchedState[] = ['triggered', 'disarmed', 'home', 'away', 'night'];
@@ -24,7 +25,7 @@ export function readWatchedState(state: AccessoryState): WatchedState | null {
 /** An unknown state passes no test. */
 export function passesTest(test: StateTest | ThresholdTest, state: AccessoryState): boolean {
   if (test.kind === 'state') return readWatchedState(state) === test.state;
-  const value = state[test.metric === 'temp' ? 'currentTemp' : test.metric];
+  const value = readMetric(state, test.metric);
   if (value === undefined) return false;
   return test.side === 'above' ? value > test.value : value < test.value;
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import type { AccessoryAction, Metric } from '../accessory/accessory.typings';
+import type { AccessoryAction } from '../accessory/accessory.typings';
+import { METRICS } from '../comfort/comfortBands';
 import { DAY, WEEKDAYS } from '../time';
 
 export const MAX_NAME_LENGTH = 40;
@@ -56,7 +57,7 @@ const thresholdSchema = v.object({
   /** A sensor, or a thermostat for its own reading. */
   accessoryId: id,
   /** What is compared. */
-  metric: v.picklist(['temp', 'humidity', 'aqi', 'co2', 'pm25'] satisfies Metric[]),
+  metric: v.picklist(METRICS),
   /** The side of `value` that counts. */
   side: v.picklist(['above', 'below']),
   /** In the app's units. */
