@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   slug: 'floorplan',
   scheme: 'floorplan',
   version,
+  icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   locales: { en: './locales/en.json', it: './locales/it.json' },
@@ -24,6 +25,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#B36040',
+    },
     // The template and the libraries ask for these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -35,6 +41,15 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#F7F3EE',
+        dark: { backgroundColor: '#1E1C1A' },
+      },
+    ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -7,7 +7,9 @@
     <meta name="theme-color" content="#F7F3EE" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1E1C1A" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       html,
       body,
