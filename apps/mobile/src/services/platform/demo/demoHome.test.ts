@@ -53,7 +53,10 @@ describe('the demo plan', () => {
     const routines = [...(await demo.listScenes()), ...(await demo.listAutomations())];
     const impossible = routines
       .flatMap(({ actions }) => actions ?? [])
-      .filter((action) => !accessories.some((it) => it.id === action.accessoryId && canTake(it, action.state)));
+      .filter(
+        (action) =>
+          !accessories.some((it) => it.id === action.accessoryId && canTake(it, action.state)),
+      );
     expect(impossible).toEqual([]);
   });
 
@@ -75,7 +78,12 @@ describe.each(TIMES)('opened at %s', (time) => {
   it('has four lights on, and the kitchen window open for 25 minutes', async () => {
     const accessories = await (await openDemo()).listAccessories('demo');
     const lit = accessories.filter(({ type, state }) => type === 'light' && state.on);
-    expect(lit.map(({ id }) => id)).toEqual(['living-ceiling', 'living-floor-lamp', 'kitchen-ceiling', 'hall-light']);
+    expect(lit.map(({ id }) => id)).toEqual([
+      'living-ceiling',
+      'living-floor-lamp',
+      'kitchen-ceiling',
+      'hall-light',
+    ]);
     const open = accessories.filter(({ state }) => state.contact === 'open');
     expect(open).toMatchObject([{ id: 'kitchen-window', changedAt: now - 25 * MINUTE }]);
   });
@@ -94,7 +102,9 @@ describe.each(TIMES)('opened at %s', (time) => {
     const entries = await (await openDemo()).listActivity(['landing-light'], month);
     const nights = entries.filter(({ at, state }, index) => {
       const midnight = getLocalDay(at, ROME).from;
-      return state.on && at <= midnight + HOUR && (entries[index + 1]?.at ?? 0) >= midnight + 5 * HOUR;
+      return (
+        state.on && at <= midnight + HOUR && (entries[index + 1]?.at ?? 0) >= midnight + 5 * HOUR
+      );
     });
     expect(nights).toHaveLength(3);
   });

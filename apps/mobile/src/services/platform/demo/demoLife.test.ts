@@ -7,7 +7,11 @@ import { createMemoryStorage, openDemo } from './demo.fixture';
 const TEN_PM = Date.parse('2027-01-06T22:00+01:00');
 const EVENING = { from: TEN_PM - 10 * MINUTE, to: TEN_PM + 10 * MINUTE };
 
-const when = (trigger: AutomationDraft['trigger'], accessoryId: string, on: boolean): AutomationDraft => ({
+const when = (
+  trigger: AutomationDraft['trigger'],
+  accessoryId: string,
+  on: boolean,
+): AutomationDraft => ({
   id: null,
   name: 'Test',
   trigger,
@@ -25,7 +29,9 @@ describe('the demo home', () => {
     jest.advanceTimersByTime(5 * MINUTE - 1);
     expect(await demo.getState('dishwasher-outlet')).toEqual({ on: false });
     jest.advanceTimersByTime(1);
-    expect(await demo.listRuns(EVENING)).toEqual([{ automationId: 'dishwasher', at: TEN_PM, failed: false }]);
+    expect(await demo.listRuns(EVENING)).toEqual([
+      { automationId: 'dishwasher', at: TEN_PM, failed: false },
+    ]);
     expect(await demo.listActivity(['dishwasher-outlet'], EVENING)).toMatchObject([
       { state: { on: true }, cause: { by: 'automation', name: 'Dishwasher' } },
     ]);
@@ -35,12 +41,20 @@ describe('the demo home', () => {
     const storage = createMemoryStorage();
     const before = await openDemo({ storage });
     const pause = { from: TEN_PM - 2 * MINUTE, to: TEN_PM + 30 * SECOND };
-    await before.holdSkip({ id: 's', automationId: 'dishwasher', occurrence: TEN_PM, createdAt: 0, pause });
+    await before.holdSkip({
+      id: 's',
+      automationId: 'dishwasher',
+      occurrence: TEN_PM,
+      createdAt: 0,
+      pause,
+    });
     before.close();
     const demo = await openDemo({ storage });
     jest.advanceTimersByTime(DAY + 10 * MINUTE);
     const runs = await demo.listRuns({ from: EVENING.from, to: Date.now() });
-    expect(runs.filter((run) => run.automationId === 'dishwasher').map((run) => run.at)).toEqual([TEN_PM + DAY]);
+    expect(runs.filter((run) => run.automationId === 'dishwasher').map((run) => run.at)).toEqual([
+      TEN_PM + DAY,
+    ]);
   });
 
   it('fires on a state and on a threshold', async () => {
@@ -49,7 +63,13 @@ describe('the demo home', () => {
     expect(await demo.getState('garage-door')).toEqual({ open: true, moving: 'opening' });
     expect(await demo.getState('garage-light')).toEqual({ on: true });
 
-    const warm = { kind: 'threshold', accessoryId: 'study-radiator', metric: 'temp', side: 'above', value: 18 } as const;
+    const warm = {
+      kind: 'threshold',
+      accessoryId: 'study-radiator',
+      metric: 'temp',
+      side: 'above',
+      value: 18,
+    } as const;
     await demo.saveAutomation(when(warm, 'terrace-sprinkler', true));
     await demo.setState('study-radiator', { targetTemp: 22 });
     expect(await demo.getState('terrace-sprinkler')).toEqual({ on: false });
@@ -60,8 +80,12 @@ describe('the demo home', () => {
   it('stops two automations that set each other off', async () => {
     const demo = await openDemo();
     const accessoryId = 'garage-light';
-    await demo.saveAutomation(when({ kind: 'state', accessoryId, state: 'on' }, accessoryId, false));
-    await demo.saveAutomation(when({ kind: 'state', accessoryId, state: 'off' }, accessoryId, true));
+    await demo.saveAutomation(
+      when({ kind: 'state', accessoryId, state: 'on' }, accessoryId, false),
+    );
+    await demo.saveAutomation(
+      when({ kind: 'state', accessoryId, state: 'off' }, accessoryId, true),
+    );
     await demo.setState(accessoryId, { on: true });
     expect(await demo.listRuns(EVENING)).toHaveLength(2);
   });
@@ -103,9 +127,15 @@ describe('the demo home', () => {
   it('keeps what the user saved and deleted, and translates the rest', async () => {
     const storage = createMemoryStorage();
     const before = await openDemo({ storage });
-    await before.saveScene({ id: null, name: ' Mine ', actions: [{ accessoryId: 'hall-light', state: { on: true } }] });
+    await before.saveScene({
+      id: null,
+      name: ' Mine ',
+      actions: [{ accessoryId: 'hall-light', state: { on: true } }],
+    });
     await before.deleteScene('film');
-    const names = (await (await openDemo({ storage, language: 'it' })).listScenes()).map(({ name }) => name);
+    const names = (await (await openDemo({ storage, language: 'it' })).listScenes()).map(
+      ({ name }) => name,
+    );
     expect(names).toEqual(['Cena', 'Lettura', 'Mattino', 'Nanna', 'Luci spente', 'Mine']);
   });
 
