@@ -42,5 +42,8 @@ export function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-quic'] };
+  // Nothing under test has business beyond this machine.
+  const onlyLoopback =
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
+  return { executablePath: findChromium(), args: ['--disable-quic', onlyLoopback] };
 }
