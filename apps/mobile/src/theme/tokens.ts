@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const SPACE = { xxs: 2, xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32 } as const;
 
 export const RADIUS = { xs: 6, sm: 8, field: 12, control: 14, card: 16, round: 999 } as const;
@@ -7,10 +9,14 @@ export const PRESSED_OPACITY = 0.85;
 export const DISABLED_OPACITY = 0.45;
 export const MOTION_MS = 250;
 
+// A browser would fall back to a serif for scripts that Inter lacks.
+const getFamily = (name: string) =>
+  Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+
 export const FONT = {
-  regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
-  semibold: 'Inter-SemiBold',
+  regular: getFamily('Inter_400Regular'),
+  medium: getFamily('Inter_500Medium'),
+  semibold: getFamily('Inter_600SemiBold'),
   icons: 'MaterialCommunityIcons',
 } as const;
 

@@ -62,3 +62,10 @@ export function isOn(accessory: Accessory): boolean {
 export function hasLowBattery({ battery, batteryLow }: AccessoryState): boolean {
   return batteryLow ?? (battery !== undefined && battery <= LOW_BATTERY_PERCENT);
 }
+
+/** False for a device that answers but has no value. A battery level says nothing of a lock. */
+export function isStateKnown({ kind, state }: Pick<Accessory, 'kind' | 'state'>): boolean {
+  return Object.entries(state).some(
+    ([field, value]) => value !== undefined && (kind === 'battery' || !field.startsWith('battery')),
+  );
+}

@@ -1,0 +1,20 @@
+export const security = {
+  alarm: 'Alarm',
+  open_one: '{{count}} open',
+  open_other: '{{count}} open',
+  unlocked_one: '{{count}} unlocked',
+  unlocked_other: '{{count}} unlocked',
+  unknown_one: '{{count}} unknown',
+  unknown_other: '{{count}} unknown',
+  allLocked: 'All locked',
+  allClosed: 'All closed',
+  noSensors: 'No sensors',
+  alert: {
+    alarm: 'The alarm has gone off',
+    countdown: 'The alarm is about to go off',
+    smoke: 'Smoke detected',
+    leak: 'Water leak detected',
+  },
+  disarm: 'Disarm',
+  viewSensors: 'View sensors',
+};

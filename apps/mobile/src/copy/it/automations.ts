@@ -1,0 +1,3 @@
+import type { automations as english } from '../en/automations';
+
+export const automations: typeof english = {};

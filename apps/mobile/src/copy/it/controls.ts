@@ -1,0 +1,3 @@
+import type { controls as english } from '../en/controls';
+
+export const controls: typeof english = {};

@@ -1,0 +1,3 @@
+import type { environment as english } from '../en/environment';
+
+export const environment: typeof english = {};

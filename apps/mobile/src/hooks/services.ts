@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+
+import type { HubAccess } from '@/domain/platform/hub.typings';
+import type { HomePlatform } from '@/domain/platform/platform.typings';
+import type { DeviceLocale, NetworkState, SecretStore } from '@/domain/services/device.typings';
+
+/** What lies outside the app. Each is picked once, in `providers`. */
+export interface Services {
+  /** Tokens and keys. */
+  secrets: SecretStore;
+  /** Whether a network is joined. */
+  network: NetworkState;
+  /** The device's language, zone and clock. */
+  locale: DeviceLocale;
+  /** The best of some addresses at which a hub answers. It sends no token. */
+  findHub(urls: string[]): Promise<string>;
+  createHub(access: HubAccess): HomePlatform;
+}
+
+export const ServicesContext = createContext<Services | null>(null);

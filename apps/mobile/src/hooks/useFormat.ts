@@ -1,0 +1,7 @@
+import type { Format } from './format/createFormat';
+import { FormatContext } from './homeModel';
+import { useRequiredContext } from './useRequiredContext';
+
+export function useFormat(): Format {
+  return useRequiredContext(FormatContext);
+}

@@ -1,0 +1,7 @@
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<T>(context: Context<T | null>): T {
+  const value = useContext(context);
+  if (value === null) throw new Error('This hook was used outside its provider');
+  return value;
+}

@@ -1,0 +1,1 @@
+export { KeyboardAvoider, KeyboardRoot, KeyboardScroll } from './Keyboard';

@@ -1,0 +1,1 @@
+export { OverlayOutlet, OverlayProvider } from './Overlay';

@@ -1,0 +1,2 @@
+export { Segmented } from './Segmented';
+export type { SegmentedOption } from './Segmented.typings';

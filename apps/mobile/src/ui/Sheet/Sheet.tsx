@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE, useLayout, usePalette } from '@/theme';
+
+import { IconButton } from '../IconButton';
+import { KeyboardAvoider } from '../Keyboard';
+import { OverlayOutlet } from '../Overlay';
+import { Text } from '../Text';
+import { styles } from './Sheet.styles';
+import type { SheetProps } from './Sheet.typings';
+import { useSheetDrag } from './useSheetDrag';
+
+/** Modal: from the bottom on a phone, centred on a tablet. It is open while it is rendered. */
+export function Sheet({ title, caption, leading, onClose, children, testID }: SheetProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isCentred = useLayout().hasRail;
+  const { bottom } = useSafeAreaInsets();
+  const { drag, slide } = useSheetDrag(onClose, !isCentred);
+  const colors = { backgroundColor: palette.surface, borderColor: palette.border };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+        />
+        <KeyboardAvoider style={[styles.stage, isCentred && styles.stageCentred]}>
+          <Animated.View
+            testID={testID}
+            style={[styles.sheet, isCentred && styles.sheetCentred, colors, slide]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.top}>
+                {!isCentred && (
+                  <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+                )}
+                <View style={styles.header}>
+                  {leading}
+                  <View style={styles.fill}>
+                    <Text variant="reading" role="heading" aria-level={2}>
+                      {title}
+                    </Text>
+                    {!!caption && (
+                      <Text variant="caption" tone="muted">
+                        {caption}
+                      </Text>
+                    )}
+                  </View>
+                  <IconButton
+                    icon="close"
+                    tone="muted"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </View>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, { paddingBottom: bottom + SPACE.lg }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoider>
+        <OverlayOutlet />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,1 @@
+export { SliderTrack } from './Slider-Track';

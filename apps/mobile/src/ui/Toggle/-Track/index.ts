@@ -1,0 +1,1 @@
+export { ToggleTrack } from './Toggle-Track';

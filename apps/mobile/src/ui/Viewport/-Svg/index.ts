@@ -1,0 +1,1 @@
+export { ViewportSvg } from './Viewport-Svg';
