@@ -27,11 +27,16 @@ export interface Answer {
   code?: string;
 }
 
+export interface OpenQuestion extends Question {
+  /** Null is a no. */
+  answer(answer: Answer | null): void;
+}
+
 interface PromptState {
   /** One with an undo and one without at most, so that a failure never hides an undo. */
   toasts: Toast[];
   /** Oldest first. The first is on screen. */
-  questions: (Question & { answer(answer: Answer | null): void })[];
+  questions: OpenQuestion[];
   /** Not yet acknowledged. */
   storageProblems: StorageProblem[];
   /** The accessory whose controls are open. */

@@ -43,7 +43,9 @@ export function useCamera(props: ViewportProps & { size: Size }) {
     if (from.x === target.x && from.y === target.y && from.scale === target.scale) return;
     // Laying out at once shows the result sooner, unless it would cut off what is in view.
     const size = { width, height };
-    if (holds(getWindow(target, size, extent), getShownPart(from, size, extent))) setRest(target);
+    if (holds(getWindow(target, size, extent), getShownPart(from, size, extent))) {
+      scheduleOnRN(setRest, target);
+    }
     isGliding.set(true);
     camera.set(
       withTiming({ ...target }, { duration: MOTION_MS }, (hasArrived) => {

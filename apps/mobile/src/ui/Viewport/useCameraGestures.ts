@@ -12,6 +12,11 @@ const PAN_SLOP = 8;
 /** A browser sends its click just after the gesture has ended. */
 const CLICK_GRACE_MS = 300;
 
+function getGraceEnd() {
+  'worklet';
+  return Date.now() + CLICK_GRACE_MS;
+}
+
 export function useCameraGestures({ camera, isGliding, limits, settleMove }: CameraRig) {
   const isPanLocked = useSharedValue(false);
   const movingUntil = useSharedValue(0);
@@ -40,7 +45,7 @@ export function useCameraGestures({ camera, isGliding, limits, settleMove }: Cam
       })
       .onEnd(() => scheduleOnRN(settleMove))
       .onFinalize(() => {
-        if (movingUntil.get() > 0) movingUntil.set(Date.now() + CLICK_GRACE_MS);
+        if (movingUntil.get() > 0) movingUntil.set(getGraceEnd());
       });
     const pinch = Gesture.Pinch()
       .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {

@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+
+import { ControlsHost } from '@/features/accessories';
+import { Welcome } from '@/features/onboarding';
+import { IdleWatcher } from '@/features/rest';
+import { AppFrame, PromptHost, ScreenGate } from '@/features/shell';
+import { AppProviders, HomeProvider } from '@/providers';
+import { OverlayProvider } from '@/ui/Overlay';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell';
+
+export default function RootLayout() {
+  return (
+    <AppProviders>
+      <OverlayProvider overlay={<PromptHost />}>
+        <HomeProvider fallback={<Welcome />}>
+          <IdleWatcher>
+            <AppFrame>
+              <Stack
+                screenOptions={{ headerShown: false }}
+                screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
+              />
+              <ControlsHost />
+            </AppFrame>
+          </IdleWatcher>
+        </HomeProvider>
+      </OverlayProvider>
+    </AppProviders>
+  );
+}

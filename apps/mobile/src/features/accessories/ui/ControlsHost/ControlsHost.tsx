@@ -1,0 +1,3 @@
+export function ControlsHost() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { ControlsHost } from './ControlsHost';

@@ -1,0 +1,1 @@
+export { IdleWatcher } from './IdleWatcher';

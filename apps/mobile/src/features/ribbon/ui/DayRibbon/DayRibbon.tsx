@@ -1,0 +1,3 @@
+export function DayRibbon() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { DayRibbon } from './DayRibbon';

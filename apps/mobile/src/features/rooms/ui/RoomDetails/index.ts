@@ -1,0 +1,1 @@
+export { RoomDetails } from './RoomDetails';

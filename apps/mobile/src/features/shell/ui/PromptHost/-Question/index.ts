@@ -1,0 +1,1 @@
+export { PromptHostQuestion } from './PromptHost-Question';

@@ -1,0 +1,18 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { UpdateGate, UpdateGateContext } from '@/hooks/live/updateGate';
+
+/** Spares a screen that is out of sight the cost of live updates. It catches up when shown. */
+export function ScreenGate({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
+  const [gate] = useState(() => new UpdateGate());
+  useEffect(() => {
+    const stops = [
+      navigation.addListener('focus', () => gate.setOpen(true)),
+      navigation.addListener('blur', () => gate.setOpen(false)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [navigation, gate]);
+  return <UpdateGateContext value={gate}>{children}</UpdateGateContext>;
+}

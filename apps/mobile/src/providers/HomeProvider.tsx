@@ -1,0 +1,66 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { DEMO_HOME_ID } from '@/domain/platform/demo.typings';
+import { SessionContext, type Session } from '@/hooks/session';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useServices } from '@/hooks/useServices';
+import { useConnectionStore } from '@/store/connectionStore';
+import { clearPrompts } from '@/store/promptStore';
+
+import { HomeModelProvider } from './HomeModelProvider';
+import { InsightsLifecycle } from './lifecycle/InsightsLifecycle';
+import { LinkLifecycle } from './lifecycle/LinkLifecycle';
+import { PlacementLifecycle } from './lifecycle/PlacementLifecycle';
+import { RoutinesLifecycle } from './lifecycle/RoutinesLifecycle';
+import { SamplerLifecycle } from './lifecycle/SamplerLifecycle';
+import { openHome } from './openHome';
+
+interface HomeProviderProps {
+  /** Shown until a home is chosen, and when its token has to be entered again. */
+  fallback: ReactNode;
+  /** Shown inside an open home. */
+  children: ReactNode;
+}
+
+/** Opens the selected home, and closes it when another is selected. */
+export function HomeProvider({ fallback, children }: HomeProviderProps) {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const selected = useConnectionStore((state) => state.selected);
+  const language = useLanguage();
+  // Only the demo home's names depend on the language.
+  const homeLanguage = selected?.homeId === DEMO_HOME_ID ? language : 'en';
+  const [opened, setOpened] = useState<{ selected: object; session: Session | null } | null>(null);
+
+  useEffect(() => {
+    if (!selected) return;
+    let isWanted = true;
+    const opening = openHome(services, selected.homeId, homeLanguage);
+    void opening.then((session) => isWanted && setOpened({ selected, session }));
+    return () => {
+      isWanted = false;
+      clearPrompts();
+      void opening.then((session) => {
+        session?.close();
+        queryClient.removeQueries({ queryKey: [session?.id] });
+      });
+    };
+  }, [services, queryClient, selected, homeLanguage]);
+
+  if (!selected) return fallback;
+  if (opened?.selected !== selected) return null;
+  if (!opened.session) return fallback;
+  return (
+    <SessionContext value={opened.session}>
+      <HomeModelProvider>
+        <LinkLifecycle />
+        <PlacementLifecycle />
+        <SamplerLifecycle />
+        <RoutinesLifecycle />
+        <InsightsLifecycle />
+        {children}
+      </HomeModelProvider>
+    </SessionContext>
+  );
+}

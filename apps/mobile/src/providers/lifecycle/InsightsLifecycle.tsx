@@ -1,0 +1,3 @@
+export function InsightsLifecycle() {
+  return null;
+}

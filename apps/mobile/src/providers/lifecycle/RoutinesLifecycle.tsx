@@ -1,0 +1,3 @@
+export function RoutinesLifecycle() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SamplerLifecycle() {
+  return null;
+}

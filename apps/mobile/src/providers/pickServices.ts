@@ -1,0 +1,8 @@
+import type { Services } from '@/hooks/services';
+import { readDeviceLocale } from '@/services/device/locale';
+import { network } from '@/services/device/network';
+import { secrets } from '@/services/device/secrets';
+
+export function pickServices(): Services {
+  return { secrets, network, locale: readDeviceLocale() } as Services;
+}

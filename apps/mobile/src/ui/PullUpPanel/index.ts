@@ -1,0 +1,2 @@
+export { PullUpPanel } from './PullUpPanel';
+export { PANEL_GRIP_HEIGHT } from './PullUpPanel.const';
