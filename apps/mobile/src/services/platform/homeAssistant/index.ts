@@ -1,0 +1,2 @@
+export { createHomeAssistant } from './createHomeAssistant';
+export { findHub } from './link/findHub';
