@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   '@gorhom',
   '@shopify',
   'clipper2-ts',
+  'earcut',
   'home-assistant-js-websocket',
   'polylabel',
   'standard-navigation',
