@@ -29,8 +29,8 @@ const ACTIVITIES: Record<string, AccessoryState['activity']> = {
   idle: 'idle',
 };
 
-/** Newer hubs state each thermostat's unit. Older ones use the hub's for all. */
-export function getClimateUnit(attributes: Record<string, unknown>, hubUnit: TemperatureUnit) {
+/** Readings keep their old unit for a while after the hub's has changed. Commands never do. */
+function getClimateUnit(attributes: Record<string, unknown>, hubUnit: TemperatureUnit) {
   return readUnit(attributes.temperature_unit) ?? hubUnit;
 }
 
@@ -71,8 +71,7 @@ export const climate: DomainMapper = {
     };
   },
 
-  command({ mode, targetTemp, targetLow, targetHigh }, { accessory, attributes, unit: hubUnit }) {
-    const unit = getClimateUnit(attributes, hubUnit);
+  command({ mode, targetTemp, targetLow, targetHigh }, { accessory, unit }) {
     const steps: ServiceStep[] = [];
     // Many integrations ignore a mode that comes along with a temperature.
     if (mode) {

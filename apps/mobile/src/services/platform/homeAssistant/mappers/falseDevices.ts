@@ -34,6 +34,7 @@ const APPLIANCE = anyOf(
   'fridge|refrigerator|freezer|oven|microwave|dishwasher|washer|dryer|washing machine|printer',
   'trunk|frunk|frigo(rifero)?|congelatore|forno|lavatrice|lavastoviglie|asciugatrice|stampante',
 );
+const ROOM = anyOf('room|stanza|locale');
 const STATUS_LIGHT = anyOf(
   '(screen|schermo)( \\d+)?$|^display$|^schermo|indicator|indicatore|spia|led ring|led di stato',
   '(status|state|power|network|wifi|activity) (led|light)',
@@ -49,7 +50,7 @@ const SETTING = anyOf(
   'muto|non disturbare|blocco (bambini|tasti)|led di stato|salvaschermo|luminosita automatica',
   'aggiornament[oi] automatic[oi]|modalita (scura|notte|vacanza|eco)|segnale acustico',
 );
-const LOCK_SETTING = anyOf('lock remotes|child lock|(key|keypad|button) lock$|blocco');
+const LOCK_SETTING = anyOf('lock remotes|child lock|blocco (bambini|tasti|telecomandi)');
 const WEATHER_WETNESS = anyOf('rain(ing)?|soil|pioggia|terreno');
 const LEAK = anyOf('leak|flood|allagamento|perdita');
 
@@ -63,7 +64,8 @@ const NOT_AIR = anyOf(
   'boiler(?! room)|caldaia|flow|supply|return|exhaust|mandata|ritorno|underfloor|floor probe',
   // Worked out or wished for, not measured.
   'dew ?point|rugiada|feels like|apparent|percepita|heat index|wind ?chill|wet bulb|absolute',
-  'target|set ?point|offset|impostata|obiettivo|min(imum|ima)?|max(imum)?|massima',
+  'target|set ?point|offset|impostata|obiettivo|minimum|maximum|minima|massima',
+  '(min|max) (temp|temperature|humidity)|(temp|temperatur[ae]|humidity|umidita) (min|max)',
   'forecast|previsioni|meteo|weather(?! station)|openweathermap|accuweather|bom',
 );
 const OUTDOOR_SENSOR = anyOf('outdoors?|outside|exterior|estern[oa]');
@@ -97,7 +99,7 @@ export function isAuxiliary({ kind, words, idWords, platform = '' }: Clues): boo
     case 'lock':
       return LOCK_SETTING.test(words);
     case 'door':
-      return APPLIANCE.test(words) || MACHINE_PLATFORMS.test(platform);
+      return (APPLIANCE.test(words) && !ROOM.test(words)) || MACHINE_PLATFORMS.test(platform);
     case 'leak':
       return WEATHER_WETNESS.test(words) && !LEAK.test(words);
     case 'battery':

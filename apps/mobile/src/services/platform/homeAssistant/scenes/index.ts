@@ -6,11 +6,13 @@ import type { Scene } from '@/domain/routines/scene.typings';
 
 import type { HubClient } from '../client.typings';
 import { createConfigItems, getConfigId, isLoaded, mintConfigId } from '../configItems';
-import type { HubEntity } from '../mirror/entityStates';
+import { getDomain, type HubEntity } from '../mirror/entityStates';
 import { asRecord, isSame } from '../wireValues';
 import { readSceneState, writeSceneState } from './sceneStates';
 
 type SceneConfig = Record<string, unknown>;
+
+const GUARD_DOMAINS = ['lock', 'alarm_control_panel', 'cover', 'group'];
 
 export function createScenes(client: HubClient): ScenePlatform {
   const items = createConfigItems(client, 'scene');
@@ -39,6 +41,10 @@ export function createScenes(client: HubClient): ScenePlatform {
     return config;
   }
 
+  /** A member that the app does not list, such as a hidden lock, and that may let people in. */
+  const isUnseenGuard = (entityId: string) =>
+    GUARD_DOMAINS.includes(getDomain(entityId)) && !client.getAccessory(client.getId(entityId));
+
   function readTargets(config: SceneConfig): Pick<Scene, 'actions' | 'editable'> {
     const actions: AccessoryAction[] = [];
     let editable = true;
@@ -46,7 +52,8 @@ export function createScenes(client: HubClient): ScenePlatform {
       const accessory = client.getAccessory(client.getId(entityId));
       const target = accessory && readSceneState(stored, accessory, client.getFacts().unit);
       // Leaving it out could hide that the scene opens a door.
-      if (accessory && !target && guardsHome(accessory)) return { actions: null, editable: false };
+      const isGuard = accessory ? guardsHome(accessory) : isUnseenGuard(entityId);
+      if (isGuard && !target) return { actions: null, editable: false };
       if (target) actions.push({ accessoryId: accessory.id, state: target.change });
       editable &&= target?.isWhole === true;
     }
@@ -54,7 +61,7 @@ export function createScenes(client: HubClient): ScenePlatform {
   }
 
   function listMembers({ attributes: { entity_id: members } }: HubEntity): string[] | null {
-    if (!Array.isArray(members)) return null;
+    if (!Array.isArray(members) || members.map(String).some(isUnseenGuard)) return null;
     return members.map((each) => client.getId(String(each))).filter(client.getAccessory);
   }
 
