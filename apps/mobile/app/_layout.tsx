@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { ControlsHost } from '@/features/accessories';
-import { Welcome } from '@/features/onboarding';
+import { PermissionGate, Welcome } from '@/features/onboarding';
 import { IdleWatcher } from '@/features/rest';
 import { AppFrame, PromptHost, ScreenGate } from '@/features/shell';
 import { AppProviders, HomeProvider } from '@/providers';
@@ -14,15 +14,17 @@ export default function RootLayout() {
     <AppProviders>
       <OverlayProvider overlay={<PromptHost />}>
         <HomeProvider fallback={<Welcome />}>
-          <IdleWatcher>
-            <AppFrame>
-              <Stack
-                screenOptions={{ headerShown: false }}
-                screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
-              />
-              <ControlsHost />
-            </AppFrame>
-          </IdleWatcher>
+          <PermissionGate>
+            <IdleWatcher>
+              <AppFrame>
+                <Stack
+                  screenOptions={{ headerShown: false }}
+                  screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
+                />
+                <ControlsHost />
+              </AppFrame>
+            </IdleWatcher>
+          </PermissionGate>
         </HomeProvider>
       </OverlayProvider>
     </AppProviders>

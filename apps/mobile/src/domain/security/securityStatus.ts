@@ -1,5 +1,5 @@
 import type { Accessory, AccessoryInfo, AlarmState } from '../accessory/accessory.typings';
-import { isEntrance } from '../accessory/accessoryRules';
+import { isCounted, isEntrance } from '../accessory/accessoryRules';
 
 /** How a door, window or lock stands. `unknown` covers a silent device and one with no value. */
 export type Closure = 'open' | 'closed' | 'unlocked' | 'locked' | 'unknown';
@@ -27,17 +27,14 @@ export function isClosable(accessory: AccessoryInfo): boolean {
   return kind === 'door' || kind === 'window' || kind === 'vent' || isEntrance(accessory);
 }
 
-export function canAlert({ kind }: AccessoryInfo): boolean {
-  return kind === 'alarm' || kind === 'smoke' || kind === 'leak';
+/** A rain sensor is no leak. Nothing silences smoke or an alarm. */
+export function canAlert({ kind, traits }: AccessoryInfo): boolean {
+  return kind === 'alarm' || kind === 'smoke' || (kind === 'leak' && !traits.auxiliary);
 }
 
 export function isSecurityDevice(accessory: AccessoryInfo): boolean {
-  return (
-    isLocking(accessory) ||
-    isClosable(accessory) ||
-    canAlert(accessory) ||
-    accessory.kind === 'motion'
-  );
+  const watches = isLocking(accessory) || isClosable(accessory) || accessory.kind === 'motion';
+  return canAlert(accessory) || (watches && isCounted(accessory));
 }
 
 /** Null for an accessory that neither closes nor locks. Only a thrown bolt counts as locked. */
@@ -54,7 +51,9 @@ export function getClosure(accessory: Accessory): Closure | null {
   return open === false ? 'closed' : 'unknown';
 }
 
-export function getAlert({ id, kind, state }: Accessory): HomeAlert | null {
+export function getAlert(accessory: Accessory): HomeAlert | null {
+  const { id, kind, state } = accessory;
+  if (!canAlert(accessory)) return null;
   if (state.alarm === 'triggered') return { accessoryId: id, kind: 'alarm' };
   if (state.alarm === 'pending') return { accessoryId: id, kind: 'countdown' };
   if (state.detected && (kind === 'smoke' || kind === 'leak')) return { accessoryId: id, kind };
@@ -67,7 +66,7 @@ export function summariseSecurity(accessories: Accessory[]): SecurityStatus {
     alarm: null,
   };
   for (const accessory of accessories) {
-    if (accessory.traits.group) continue;
+    if (!isSecurityDevice(accessory)) continue;
     const closure = getClosure(accessory);
     if (closure) status.closures[closure].push(accessory.id);
     const { alarm } = accessory.state;

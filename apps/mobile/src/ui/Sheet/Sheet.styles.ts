@@ -13,8 +13,13 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
   },
   sheetCentred: { width: 480, borderRadius: RADIUS.card, paddingTop: SPACE.sm },
-  top: { gap: SPACE.sm, padding: SPACE.sm, paddingLeft: SPACE.md },
-  handle: { width: 40, height: 4, borderRadius: 2, alignSelf: 'center', opacity: 0.6 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.ms },
+  handle: {
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    alignSelf: 'center',
+    marginTop: SPACE.sm,
+    opacity: 0.6,
+  },
   body: { gap: SPACE.md, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -6,17 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, useLayout, usePalette } from '@/theme';
 
-import { IconButton } from '../IconButton';
 import { KeyboardAvoider } from '../Keyboard';
 import { OverlayOutlet } from '../Overlay';
-import { Text } from '../Text';
+import { SheetHeader } from '../SheetHeader';
 import { styles } from './Sheet.styles';
 import type { SheetProps } from './Sheet.typings';
 import { useSheetDrag } from './useSheetDrag';
 
 /** Modal: from the bottom on a phone, centred on a tablet. It is open while it is rendered. */
-export function Sheet({ title, caption, leading, onClose, children, testID }: SheetProps) {
-  const { t } = useTranslation();
+export function Sheet({ children, testID, ...header }: SheetProps) {
+  const { title, onClose } = header;
   const palette = usePalette();
   const isCentred = useLayout().hasRail;
   const { bottom } = useSafeAreaInsets();
@@ -45,29 +43,11 @@ export function Sheet({ title, caption, leading, onClose, children, testID }: Sh
             style={[styles.sheet, isCentred && styles.sheetCentred, colors, slide]}
           >
             <GestureDetector gesture={drag}>
-              <View collapsable={false} style={styles.top}>
+              <View collapsable={false}>
                 {!isCentred && (
                   <View style={[styles.handle, { backgroundColor: palette.outline }]} />
                 )}
-                <View style={styles.header}>
-                  {leading}
-                  <View style={styles.fill}>
-                    <Text variant="reading" role="heading" aria-level={2}>
-                      {title}
-                    </Text>
-                    {!!caption && (
-                      <Text variant="caption" tone="muted">
-                        {caption}
-                      </Text>
-                    )}
-                  </View>
-                  <IconButton
-                    icon="close"
-                    tone="muted"
-                    label={t('common.close')}
-                    onPress={onClose}
-                  />
-                </View>
+                <SheetHeader {...header} />
               </View>
             </GestureDetector>
             <ScrollView

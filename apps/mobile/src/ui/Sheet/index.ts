@@ -1,1 +1,2 @@
 export { Sheet } from './Sheet';
+export type { SheetProps } from './Sheet.typings';

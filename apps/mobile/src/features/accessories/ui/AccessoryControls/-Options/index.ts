@@ -1,0 +1,1 @@
+export { AccessoryControlsOptions } from './AccessoryControls-Options';

@@ -1,0 +1,1 @@
+export { AccessoryControls } from './AccessoryControls';

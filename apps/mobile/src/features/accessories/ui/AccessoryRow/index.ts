@@ -1,0 +1,1 @@
+export { AccessoryRow } from './AccessoryRow';

@@ -1,0 +1,1 @@
+export { CoverButtons } from './CoverButtons';

@@ -1,0 +1,1 @@
+export { DimmerSlider } from './DimmerSlider';

@@ -1,0 +1,1 @@
+export { StateControlsAlarm } from './StateControls-Alarm';

@@ -1,0 +1,1 @@
+export { StateControlsClimate } from './StateControls-Climate';

@@ -1,0 +1,1 @@
+export { StateControlsColors } from './StateControls-Colors';

@@ -1,0 +1,1 @@
+export { StateControlsCover } from './StateControls-Cover';

@@ -1,0 +1,1 @@
+export { StateControlsLevel } from './StateControls-Level';

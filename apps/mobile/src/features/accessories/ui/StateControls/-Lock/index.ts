@@ -1,0 +1,1 @@
+export { StateControlsLock } from './StateControls-Lock';

@@ -1,0 +1,1 @@
+export { StateControlsPower } from './StateControls-Power';

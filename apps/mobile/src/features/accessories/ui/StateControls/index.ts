@@ -1,0 +1,1 @@
+export { StateControls } from './StateControls';

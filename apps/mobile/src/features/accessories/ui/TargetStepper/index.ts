@@ -1,0 +1,2 @@
+export { TargetStepper } from './TargetStepper';
+export type { TargetField } from './TargetStepper';

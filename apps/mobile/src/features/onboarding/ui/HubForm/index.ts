@@ -1,0 +1,1 @@
+export { HubForm } from './HubForm';

@@ -1,0 +1,1 @@
+export { PermissionCard } from './PermissionCard';

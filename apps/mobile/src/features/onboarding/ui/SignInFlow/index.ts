@@ -1,0 +1,1 @@
+export { SignInFlow } from './SignInFlow';

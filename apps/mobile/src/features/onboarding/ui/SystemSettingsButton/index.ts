@@ -1,0 +1,1 @@
+export { SystemSettingsButton } from './SystemSettingsButton';

@@ -1,0 +1,1 @@
+export { WelcomePicture } from './Welcome-Picture';

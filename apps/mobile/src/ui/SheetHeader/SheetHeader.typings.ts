@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+export interface SheetHeaderProps {
+  /** Its heading and accessible name. */
+  title: string;
+  /** Under the title. */
+  caption?: string;
+  /** Before the title. */
+  leading?: ReactNode;
+  /** The cross, and every other way of closing. */
+  onClose(): void;
+}

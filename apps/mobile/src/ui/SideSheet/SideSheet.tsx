@@ -1,0 +1,18 @@
+import { ScrollView } from 'react-native';
+
+import type { SheetProps } from '../Sheet';
+import { SheetHeader } from '../SheetHeader';
+import { SidePanel } from '../SidePanel';
+import { styles } from './SideSheet.styles';
+
+/** A sheet's content over the side panel, leaving the rest of a tablet's screen touchable. */
+export function SideSheet({ children, testID, ...header }: SheetProps) {
+  return (
+    <SidePanel role="dialog" aria-label={header.title} testID={testID} style={styles.sheet}>
+      <SheetHeader {...header} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+    </SidePanel>
+  );
+}
