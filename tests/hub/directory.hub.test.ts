@@ -57,19 +57,21 @@ it('follows an accessory through a rename, a new entity id and a move', async ()
   }
 });
 
-it('keeps a hidden accessory in the census, and drops a removed one', async () => {
+it('keeps a hidden accessory in the census, drops a removed one, and knows it again', async () => {
   const id = await hub.getAccessoryId('binary_sensor.hall_motion');
   await updateRow('binary_sensor.hall_motion', { hidden_by: 'user' });
   await waitFor(async () => expect(await findById(id)).toBeUndefined());
   expect((await getPlatform().takeCensus(HOME_ID))?.ids.has(id)).toBe(true);
   await updateRow('binary_sensor.hall_motion', { hidden_by: null });
 
-  const fanId = await hub.getAccessoryId('fan.percentage_limited_fan');
-  await hub.ws({ type: 'config/entity_registry/remove', entity_id: 'fan.percentage_limited_fan' });
+  await hub.ws({ type: 'config/entity_registry/remove', entity_id: 'binary_sensor.hall_motion' });
   await waitFor(async () => {
     const census = await getPlatform().takeCensus(HOME_ID);
-    expect([census?.ids.has(fanId), census?.covers(fanId)]).toEqual([false, true]);
+    expect([census?.ids.has(id), census?.covers(id)]).toEqual([false, true]);
   });
+
+  await hub.callService('template.reload');
+  await waitFor(async () => expect(await findById(id)).toMatchObject({ roomPlatformId: 'hall' }));
 });
 
 it('lists an entity without a registry row while it exists, and never vouches for its end', async () => {
