@@ -1,5 +1,6 @@
 export const map = {
   home: 'Home',
+  cluster: { alert: 'with an alert', lit: 'with lights on', open: 'some open or unlocked' },
   views: 'Map views',
   floors: 'Floors',
   tintBy: 'Colour rooms by',
@@ -21,6 +22,7 @@ export const map = {
   outOfDate: 'Out of date',
   waiting: 'Connecting…',
   all: 'All',
+  filter: 'Show devices',
   turnOffAll: 'Turn off all',
   turnOffCount: 'Turn off all · {{count}}',
   view3d: '3D',

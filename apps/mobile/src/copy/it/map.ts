@@ -2,6 +2,7 @@ import type { map as english } from '../en/map';
 
 export const map: typeof english = {
   home: 'Casa',
+  cluster: { alert: 'con un avviso', lit: 'con luci accese', open: 'alcuni aperti o sbloccati' },
   views: 'Viste della mappa',
   floors: 'Piani',
   tintBy: 'Colora le stanze per',
@@ -23,6 +24,7 @@ export const map: typeof english = {
   outOfDate: 'Non aggiornato',
   waiting: 'Connessione…',
   all: 'Tutti',
+  filter: 'Mostra i dispositivi',
   turnOffAll: 'Spegni tutto',
   turnOffCount: 'Spegni tutto · {{count}}',
   view3d: '3D',

@@ -30,8 +30,12 @@ export interface ViewportProps {
   extent: Bounds;
   /** What to show. The view glides there whenever its identity, or the room for it, changes. */
   focus: Bounds;
-  /** Points along the bottom that something else covers. */
+  /** Points along the top that something else covers. */
+  insetTop?: number;
+  /** The same along the bottom. */
   insetBottom?: number;
+  /** The same along each side. */
+  insetSides?: number;
   /** Runs alongside pan and pinch. */
   gesture?: GestureType | ComposedGesture;
   /** A tap that nothing inside took, in metres. */

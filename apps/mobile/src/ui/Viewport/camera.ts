@@ -14,8 +14,8 @@ export type Size = Pick<Bounds, 'width' | 'height'>;
 export interface CameraLimits {
   /** Some of this always stays in view. */
   extent: Bounds;
-  /** The part of the viewport that nothing covers. */
-  size: Size;
+  /** The part of the viewport that nothing covers, in points. */
+  clear: Bounds;
   /** The furthest that the user can zoom out. */
   minScale: number;
 }
@@ -27,16 +27,16 @@ const FIT_MARGIN = 12;
 const OVERDRAW = 0.4;
 const WHOLE_PLAN_VIEWPORTS = 3;
 
-export function fitCamera(bounds: Bounds, size: Size): Camera {
+export function fitCamera(bounds: Bounds, clear: Bounds): Camera {
   const scale = Math.min(
-    Math.max(size.width - 2 * FIT_MARGIN, 1) / bounds.width,
-    Math.max(size.height - 2 * FIT_MARGIN, 1) / bounds.height,
+    Math.max(clear.width - 2 * FIT_MARGIN, 1) / bounds.width,
+    Math.max(clear.height - 2 * FIT_MARGIN, 1) / bounds.height,
     MAX_FITTED_SCALE,
   );
   return {
     scale,
-    x: size.width / 2 - (bounds.x + bounds.width / 2) * scale,
-    y: size.height / 2 - (bounds.y + bounds.height / 2) * scale,
+    x: clear.x + clear.width / 2 - (bounds.x + bounds.width / 2) * scale,
+    y: clear.y + clear.height / 2 - (bounds.y + bounds.height / 2) * scale,
   };
 }
 
@@ -44,14 +44,14 @@ export function fitCamera(bounds: Bounds, size: Size): Camera {
 export function moveCamera(
   camera: Camera,
   { shift, factor, about }: { shift: Point; factor: number; about: Point },
-  { extent, size, minScale }: CameraLimits,
+  { extent, clear, minScale }: CameraLimits,
 ): Camera {
   'worklet';
   const scale = Math.min(MAX_SCALE, Math.max(minScale, camera.scale * factor));
   const along = (axis: 'x' | 'y', length: 'width' | 'height') => {
     const free = about[axis] - ((about[axis] - camera[axis]) * scale) / camera.scale + shift[axis];
-    const highest = size[length] * 0.75 - extent[axis] * scale;
-    const lowest = size[length] * 0.25 - (extent[axis] + extent[length]) * scale;
+    const highest = clear[axis] + clear[length] * 0.75 - extent[axis] * scale;
+    const lowest = clear[axis] + clear[length] * 0.25 - (extent[axis] + extent[length]) * scale;
     return Math.min(highest, Math.max(lowest, free));
   };
   return { scale, x: along('x', 'width'), y: along('y', 'height') };

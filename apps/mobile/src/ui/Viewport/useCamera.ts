@@ -16,14 +16,19 @@ export type CameraRig = ReturnType<typeof useCamera>;
 
 /** The camera moves on the UI thread. React only knows where it last came to rest. */
 export function useCamera(props: ViewportProps & { size: Size }) {
-  const { extent, focus, insetBottom = 0, onMoved } = props;
+  const { extent, focus, insetTop = 0, insetBottom = 0, insetSides = 0, onMoved } = props;
   const { width, height } = props.size;
   const limits = useMemo(() => {
-    const size = { width, height: Math.max(height - insetBottom, height / 4) };
-    return { extent, size, minScale: fitCamera(extent, size).scale * 0.7 };
-  }, [extent, width, height, insetBottom]);
+    const clear = {
+      x: insetSides,
+      y: insetTop,
+      width: Math.max(width - 2 * insetSides, width / 4),
+      height: Math.max(height - insetTop - insetBottom, height / 4),
+    };
+    return { extent, clear, minScale: fitCamera(extent, clear).scale * 0.7 };
+  }, [extent, width, height, insetTop, insetBottom, insetSides]);
 
-  const [rest, setRest] = useState(() => fitCamera(focus, limits.size));
+  const [rest, setRest] = useState(() => fitCamera(focus, limits.clear));
   const camera = useSharedValue(rest);
   const isGliding = useSharedValue(false);
   const window = useMemo(
@@ -38,7 +43,7 @@ export function useCamera(props: ViewportProps & { size: Size }) {
   }, [settle, onMoved]);
 
   function fit(bounds: Bounds) {
-    const target = fitCamera(bounds, limits.size);
+    const target = fitCamera(bounds, limits.clear);
     const from = camera.get();
     if (from.x === target.x && from.y === target.y && from.scale === target.scale) return;
     // Laying out at once shows the result sooner, unless it would cut off what is in view.
@@ -56,7 +61,7 @@ export function useCamera(props: ViewportProps & { size: Size }) {
     );
   }
   const fitFocus = useEffectEvent(() => fit(focus));
-  useEffect(() => fitFocus(), [focus, limits.size.width, limits.size.height]);
+  useEffect(() => fitFocus(), [focus, width, height, insetTop, insetBottom, insetSides]);
 
   useAnimatedReaction(
     () => isGliding.get() || holds(window, getShownPart(camera.get(), { width, height }, extent)),

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+
+import { deriveFloor } from '@/domain/geometry/deriveFloor';
+import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
+import { getMainLevel } from '@/domain/plan/placing/trays';
+import type { Floor, Placement } from '@/domain/plan/plan.schema';
+import { usePlan } from '@/hooks/useHome';
+import { useMapStore } from '@/store/mapStore';
+
+export interface FloorInView {
+  /** Those with something drawn, lowest first. */
+  floors: Floor[];
+  /** Of the one in view. */
+  geometry: FloorGeometry;
+  /** Those on the map of that floor. */
+  placements: Placement[];
+}
+
+export function useFloorInView(): FloorInView {
+  const plan = usePlan();
+  const wanted = useMapStore((state) => state.floorLevel);
+  return useMemo(() => {
+    const drawn = new Set(plan.rooms.map(({ floorLevel }) => floorLevel));
+    const floors = plan.floors.filter(({ level }) => drawn.has(level));
+    const level = wanted !== null && drawn.has(wanted) ? wanted : getMainLevel({ floors });
+    const placements = plan.placements.filter((spot) => spot.floorLevel === level && !spot.hidden);
+    return { floors, geometry: deriveFloor(plan, level), placements };
+  }, [plan, wanted]);
+}

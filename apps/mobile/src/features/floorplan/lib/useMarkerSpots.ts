@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import type { Placement } from '@/domain/plan/plan.schema';
+import { isTray } from '@/domain/rooms/homeRooms';
+import { useDirectory, useHomeRooms } from '@/hooks/useHome';
+import { useMapFocusStore } from '@/store/mapStore';
+
+import { clusterMarkers, type MarkerSpot } from './clusterMarkers';
+import { showsMarker } from './markerRules';
+import { useFilterTypes } from './useFilterTypes';
+
+/** Points between marker centres, below which they cluster. */
+const MARKER_REACH = 44;
+
+/** The markers and clusters of the tab in front, at a scale in points per metre. */
+export function useMarkerSpots(placements: Placement[], scale: number): MarkerSpot[] {
+  const { byId } = useDirectory();
+  const { byDrawnId } = useHomeRooms();
+  const tab = useMapFocusStore((state) => state.tab);
+  const roomKey = useMapFocusStore((state) => state.roomKey);
+  const { types } = useFilterTypes();
+
+  return useMemo(() => {
+    const spots = placements.flatMap(({ accessoryId, roomId, x, y }) => {
+      const accessory = byId.get(accessoryId);
+      const room = byDrawnId.get(roomId ?? '');
+      // Sensors would crowd the lamps of an open room, whose details list them anyway.
+      const isOpen = tab === 'environment' && room?.key === roomKey;
+      const isCloseUp = isOpen || (room !== undefined && isTray(room));
+      const isShown = accessory && showsMarker(accessory, { tab, types, isCloseUp });
+      return isShown ? { x, y, roomId, ids: [accessoryId] } : [];
+    });
+    return clusterMarkers(spots, MARKER_REACH / scale);
+  }, [placements, scale, byId, byDrawnId, tab, roomKey, types]);
+}

@@ -1,0 +1,49 @@
+import { useCallback, useMemo } from 'react';
+
+import type { Accessory } from '@/domain/accessory/accessory.typings';
+import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
+import { resolveLinks } from '@/domain/plan/resolveLinks';
+import { getOpeningClosure } from '@/domain/security/openingStatus';
+import { useAccessories } from '@/hooks/useAccessory';
+import { useDirectory, usePlan } from '@/hooks/useHome';
+import { useMapFocusStore } from '@/store/mapStore';
+
+const STATUSES = {
+  open: 'open',
+  unknown: 'silent',
+  closed: 'secure',
+  locked: 'secure',
+  unlocked: null,
+} as const;
+
+type Status = NonNullable<(typeof STATUSES)[keyof typeof STATUSES]>;
+
+/** By opening id. What stands open shows on every tab, and the rest on Security alone. */
+export function useOpeningStatuses(floor: FloorGeometry): Record<string, Status> {
+  const plan = usePlan();
+  const { accessories } = useDirectory();
+  const isSecurity = useMapFocusStore(({ tab }) => tab === 'security');
+  const everyLink = useMemo(() => resolveLinks(plan, accessories), [plan, accessories]);
+
+  const { links, ids } = useMemo(() => {
+    const own = floor.openings.map(({ opening: { id } }) => {
+      const { contactId, lockId } = everyLink.get(id) ?? {};
+      return { id, linkedIds: [contactId, isSecurity && lockId].flatMap((linked) => linked || []) };
+    });
+    return { links: own, ids: own.flatMap(({ linkedIds }) => linkedIds) };
+  }, [floor, everyLink, isSecurity]);
+
+  const select = useCallback(
+    (_: unknown, getAccessory: (id: string) => Accessory | undefined) => {
+      const statuses: Record<string, Status> = {};
+      for (const { id, linkedIds } of links) {
+        const closure = getOpeningClosure(linkedIds.map(getAccessory));
+        const status = closure && STATUSES[closure];
+        if (status && (isSecurity || status === 'open')) statuses[id] = status;
+      }
+      return statuses;
+    },
+    [links, isSecurity],
+  );
+  return useAccessories(ids, select);
+}

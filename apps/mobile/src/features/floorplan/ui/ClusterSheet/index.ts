@@ -1,0 +1,1 @@
+export { ClusterSheet } from './ClusterSheet';

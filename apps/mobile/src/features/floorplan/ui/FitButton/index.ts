@@ -1,0 +1,1 @@
+export { FitButton } from './FitButton';

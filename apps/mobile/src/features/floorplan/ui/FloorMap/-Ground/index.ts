@@ -1,0 +1,1 @@
+export { FloorMapGround } from './FloorMap-Ground';

@@ -1,0 +1,1 @@
+export { FloorMapLayers } from './FloorMap-Layers';

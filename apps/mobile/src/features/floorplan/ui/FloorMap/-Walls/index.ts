@@ -1,0 +1,1 @@
+export { FloorMapWalls } from './FloorMap-Walls';

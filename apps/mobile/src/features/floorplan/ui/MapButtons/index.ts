@@ -1,0 +1,1 @@
+export { MapButtons } from './MapButtons';

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DayRibbon } from '@/features/ribbon';
+import { AlertBanner } from '@/features/shell';
+import { useMapFocusStore } from '@/store/mapStore';
+import { SchemeContext, SPACE, TOUCH_TARGET } from '@/theme';
+import { PANEL_GRIP_HEIGHT, PullUpPanel } from '@/ui/PullUpPanel';
+
+import { closeRoom } from '../../../lib/mapActions';
+import type { MapView } from '../../../lib/useMapView';
+import { FitButton } from '../../FitButton';
+import { FloorMap } from '../../FloorMap';
+import { FloorSwitch } from '../../FloorSwitch';
+import { MapButtons } from '../../MapButtons';
+import { MapLegend } from '../../MapLegend';
+import { MapTabs } from '../../MapTabs';
+import { MapTitle } from '../../MapTitle';
+import { OpenRoom } from '../../OpenRoom';
+import { TabPanel } from '../../TabPanel';
+import { TabTools } from '../../TabTools';
+import { WhileInFront } from '../../WhileInFront';
+import { styles } from '../MapScreen.styles';
+
+const TOOLS_HEIGHT = TOUCH_TARGET + SPACE.sm;
+const ROOM_PANEL_SHARE = 0.56;
+
+function useHeight() {
+  const [height, setHeight] = useState(0);
+  // A hidden screen measures nothing, and should come back as it was left.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    layout.height > 0 && setHeight(Math.round(layout.height));
+  return [height, measure] as const;
+}
+
+/** The map fills the screen, and everything to press sits low, under one thumb. */
+export function MapScreenPhone({ view }: { view: MapView }) {
+  const { floor, roomKey, sceneScheme } = view;
+  const { top } = useSafeAreaInsets();
+  const tab = useMapFocusStore((state) => state.tab);
+  const [height, measureScreen] = useHeight();
+  const [topHeight, measureTop] = useHeight();
+  const [dockHeight, measureDock] = useHeight();
+  const [isDockRaised, setIsDockRaised] = useState(false);
+  const [isRoomRaised, setIsRoomRaised] = useState(false);
+  if (!roomKey && isRoomRaised) setIsRoomRaised(false);
+
+  const dock = dockHeight + PANEL_GRIP_HEIGHT;
+  const roomPanel = Math.round(height * ROOM_PANEL_SHARE);
+  const isMeasured = height > 0 && topHeight > 0 && dockHeight > 0;
+
+  return (
+    <View onLayout={measureScreen} style={styles.fill}>
+      {isMeasured && (
+        <FloorMap
+          floor={floor}
+          fitCount={view.fitCount}
+          onMoved={view.onMoved}
+          insetTop={roomKey ? top : topHeight}
+          insetBottom={roomKey ? roomPanel : dock + TOOLS_HEIGHT}
+        />
+      )}
+      <SchemeContext value={sceneScheme}>
+        <View onLayout={measureTop} style={[styles.top, { paddingTop: top + SPACE.md }]}>
+          <AlertBanner />
+          {/* The plan slides under the title once it moves, so the title gives way. */}
+          <View style={[styles.title, (view.isMoved || !!roomKey) && styles.faded]}>
+            <MapTitle />
+          </View>
+        </View>
+        {isMeasured && !roomKey && (
+          <View style={[styles.tools, { bottom: dock + SPACE.sm }]}>
+            <FitButton view={view} style={styles.fit} />
+            <View style={styles.toolLine}>
+              <FloorSwitch floor={floor} />
+              <View style={styles.gap} />
+              <MapButtons />
+            </View>
+          </View>
+        )}
+      </SchemeContext>
+      <View aria-hidden={!!roomKey} style={[styles.cover, !!roomKey && styles.covered]}>
+        <PullUpPanel
+          lowHeight={dock}
+          highHeight={Math.round(height * 0.8)}
+          isRaised={isDockRaised}
+          onRaisedChange={setIsDockRaised}
+        >
+          <View onLayout={measureDock} style={styles.dock}>
+            <DayRibbon />
+            <MapTabs />
+            {tab !== 'ai' && <TabTools floor={floor} />}
+            <MapLegend />
+          </View>
+          {(isDockRaised || tab === 'ai') && <TabPanel floor={floor} />}
+        </PullUpPanel>
+      </View>
+      {isMeasured && roomKey && (
+        <WhileInFront>
+          <PullUpPanel
+            lowHeight={roomPanel}
+            highHeight={height - top - SPACE.lg}
+            isRaised={isRoomRaised}
+            onRaisedChange={setIsRoomRaised}
+            onClose={closeRoom}
+          >
+            <OpenRoom roomKey={roomKey} />
+          </PullUpPanel>
+        </WhileInFront>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { MapScreenPhone } from './MapScreen-Phone';

@@ -1,0 +1,1 @@
+export { MapScreenTablet } from './MapScreen-Tablet';

@@ -1,0 +1,1 @@
+export { MapTabs } from './MapTabs';

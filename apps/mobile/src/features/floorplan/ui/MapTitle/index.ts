@@ -1,0 +1,1 @@
+export { MapTitle } from './MapTitle';

@@ -1,0 +1,2 @@
+export { Marker } from './Marker';
+export { MARKER_SIZE, styles as markerStyles } from './Marker.styles';

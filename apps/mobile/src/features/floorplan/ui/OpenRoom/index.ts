@@ -1,0 +1,1 @@
+export { OpenRoom } from './OpenRoom';

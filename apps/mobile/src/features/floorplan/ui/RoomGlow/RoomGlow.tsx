@@ -1,0 +1,85 @@
+import { Fragment, memo, useCallback, useId, useMemo } from 'react';
+import { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+
+import type { Accessory } from '@/domain/accessory/accessory.typings';
+import { isCounted } from '@/domain/accessory/accessoryRules';
+import type { Bounds, RoomGeometry } from '@/domain/geometry/geometry.typings';
+import { shapesPath } from '@/domain/geometry/svgPath';
+import type { Placement } from '@/domain/plan/plan.schema';
+import { useDirectory } from '@/hooks/useHome';
+import { ViewportSvg, type Frame } from '@/ui/Viewport';
+
+import { listGlows } from '../../lib/roomGlows';
+import { useShownAccessories } from '../../lib/useShownAccessories';
+
+/** A room smaller than this on screen, in square points, gets one glow for all its lamps. */
+const SMALL_ROOM = 100 * 100;
+const REACH_M = { dim: 2.2, full: 4.4 };
+const OPACITY = { dim: 0.2, full: 0.68 };
+
+interface RoomGlowProps {
+  frame: Frame;
+  shape: RoomGeometry;
+  placements: Placement[];
+}
+
+const byStrength = ({ dim, full }: typeof REACH_M, strength: number) =>
+  dim + (full - dim) * strength;
+
+function overlap(a: Bounds, b: Bounds): Bounds {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const width = Math.min(a.x + a.width, b.x + b.width) - x;
+  return { x, y, width, height: Math.min(a.y + a.height, b.y + b.height) - y };
+}
+
+/** Each lamp fills the room's own shape, so no light leaks. A change redraws this room alone. */
+export const RoomGlow = memo(function RoomGlow({ frame, shape, placements }: RoomGlowProps) {
+  const prefix = useId().replace(/\W/g, '');
+  const { byId } = useDirectory();
+  const { ids, spots } = useMemo(() => {
+    const lamps = placements.filter(({ accessoryId }) => {
+      const accessory = byId.get(accessoryId);
+      return accessory?.type === 'light' && isCounted(accessory);
+    });
+    const own = new Map(lamps.map((spot) => [spot.accessoryId, spot]));
+    return { spots: own, ids: [...own.keys()] };
+  }, [placements, byId]);
+
+  const isSmall = ids.length > 2 && shape.area * frame.scale ** 2 < SMALL_ROOM;
+  const middle = isSmall ? shape.centre : undefined;
+  const select = useCallback(
+    (lamps: Accessory[]) => listGlows(lamps, spots, middle),
+    [spots, middle],
+  );
+  const glows = useShownAccessories(ids, select);
+  if (glows.length === 0) return null;
+
+  const path = shapesPath(shape.shapes);
+  return (
+    <ViewportSvg frame={{ ...frame, window: overlap(frame.window, shape.bounds) }}>
+      {glows.map(({ x, y, color, strength }, index) => {
+        const id = `glow${prefix}${index}`;
+        const opacity = byStrength(OPACITY, strength) / Math.sqrt(Math.max(1, glows.length / 2));
+        return (
+          <Fragment key={id}>
+            <Defs>
+              <RadialGradient
+                id={id}
+                gradientUnits="userSpaceOnUse"
+                cx={x}
+                cy={y}
+                r={byStrength(REACH_M, strength)}
+              >
+                <Stop offset={0} stopColor={color} stopOpacity={opacity} />
+                <Stop offset={0.45} stopColor={color} stopOpacity={opacity * 0.45} />
+                <Stop offset={1} stopColor={color} stopOpacity={opacity * 0.08} />
+              </RadialGradient>
+            </Defs>
+            <Path d={path} fill={`url(#${id})`} fillRule="evenodd" />
+          </Fragment>
+        );
+      })}
+    </ViewportSvg>
+  );
+});

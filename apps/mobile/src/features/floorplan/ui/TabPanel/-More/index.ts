@@ -1,0 +1,1 @@
+export { TabPanelMore } from './TabPanel-More';

@@ -1,0 +1,1 @@
+export { TabPanelRooms } from './TabPanel-Rooms';

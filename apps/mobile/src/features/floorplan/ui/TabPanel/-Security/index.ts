@@ -1,0 +1,1 @@
+export { TabPanelSecurity } from './TabPanel-Security';

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { AssistantPanel } from '@/features/assistant';
+import { useMapFocusStore } from '@/store/mapStore';
+
+import type { FloorInView } from '../../lib/useFloorInView';
+import { TabPanelRooms } from './-Rooms';
+import { TabPanelSecurity } from './-Security';
+import { styles } from './TabPanel.styles';
+
+/** What the tab in front shows on the map, as a list. */
+export function TabPanel({ floor }: { floor: FloorInView }) {
+  const tab = useMapFocusStore((state) => state.tab);
+  return (
+    <View testID={`panel-${tab}`} style={styles.panel}>
+      {tab === 'ai' && <AssistantPanel />}
+      {tab === 'security' && <TabPanelSecurity />}
+      {(tab === 'controls' || tab === 'environment') && <TabPanelRooms floor={floor} tab={tab} />}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { TabPanel } from './TabPanel';

@@ -1,0 +1,1 @@
+export { TabToolsControls } from './TabTools-Controls';

@@ -1,0 +1,1 @@
+export { TabToolsEnvironment } from './TabTools-Environment';

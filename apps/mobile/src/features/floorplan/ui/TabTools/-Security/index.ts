@@ -1,0 +1,1 @@
+export { TabToolsSecurity } from './TabTools-Security';

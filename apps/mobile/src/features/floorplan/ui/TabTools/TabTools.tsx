@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { useMapFocusStore } from '@/store/mapStore';
+
+import type { FloorInView } from '../../lib/useFloorInView';
+import { TabToolsControls } from './-Controls';
+import { TabToolsEnvironment } from './-Environment';
+import { TabToolsSecurity } from './-Security';
+import { styles } from './TabTools.styles';
+
+/** One line of chips and buttons for the tab in front. */
+export function TabTools({ floor }: { floor: FloorInView }) {
+  const tab = useMapFocusStore((state) => state.tab);
+  return (
+    <View style={styles.line}>
+      {tab === 'controls' && <TabToolsControls floor={floor} />}
+      {tab === 'environment' && <TabToolsEnvironment />}
+      {tab === 'security' && <TabToolsSecurity />}
+    </View>
+  );
+}

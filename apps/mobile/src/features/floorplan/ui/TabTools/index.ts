@@ -1,0 +1,1 @@
+export { TabTools } from './TabTools';

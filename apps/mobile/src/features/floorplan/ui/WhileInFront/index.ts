@@ -1,0 +1,1 @@
+export { WhileInFront } from './WhileInFront';
