@@ -1,1 +1,46 @@
-export const scenes = {};
+export const scenes = {
+  routines: 'Routines',
+  title: 'Scenes',
+  add: 'New scene',
+  edit: 'Edit scene',
+  run: 'Run',
+  runNamed: 'Run {{name}}',
+  devices_one: '{{count}} device',
+  devices_other: '{{count}} devices',
+  unknownMembers: 'Its devices are not listed',
+  readOnly: 'Read-only',
+  tilted: 'Slats at {{percent}}',
+  stopped: 'Stopped',
+  empty: {
+    title: 'No scenes yet',
+    message: 'A scene sets several devices with one tap.',
+  },
+  notEditable:
+    'This scene holds more than this editor can keep, or comes from another app, so it is shown as it is. Change it where it was made.',
+  notAdmin:
+    'Only a Home Assistant administrator can see when automations run, skip one, or edit scenes and automations. Connect with an administrator’s token in Settings.',
+  loadFailed: 'This could not be loaded',
+  gone: 'This is no longer in your home',
+  editor: {
+    name: 'Name',
+    badName: 'Give it a name of up to {{max}} characters',
+    devices: 'Devices',
+    devicesCaption: 'Each starts from how it is now. Nothing changes until you run it.',
+    addDevice: 'Add a device',
+    noDevices: 'Add at least one device',
+    remove: 'Remove {{name}}',
+    search: 'Search devices and rooms',
+    noMatch: 'No device matches',
+    narrow: 'Search to find the other {{count}}',
+    discard: {
+      title: 'Leave without saving?',
+      message: 'Your changes will be lost.',
+      confirm: 'Leave',
+    },
+    delete: {
+      title: 'Delete {{name}}?',
+      message: 'This cannot be undone.',
+      used: 'This cannot be undone, and these automations run it: {{names}}.',
+    },
+  },
+};

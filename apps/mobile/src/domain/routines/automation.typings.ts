@@ -57,6 +57,8 @@ export interface AutomationRun {
 
 export interface AutomationPlatform {
   listAutomations(): Promise<Automation[]>;
+  /** Rejects with the reason, if scenes and automations cannot be saved from here. */
+  checkEditing(): Promise<void>;
   /** Resolves with the automation's id once it is listed. A new one starts enabled. */
   saveAutomation(draft: AutomationDraft): Promise<string>;
   deleteAutomation(id: string): Promise<void>;
@@ -66,7 +68,7 @@ export interface AutomationPlatform {
   listRuns(span: TimeSpan): Promise<AutomationRun[]>;
   /** The skips that the platform holds, whichever device asked for them. */
   listSkips(): Promise<SkipOnce[]>;
-  /** Has the platform skip a run by itself, with the app closed. Replaces a skip of the same id. */
+  /** Has the platform skip a run by itself, with the app closed. */
   holdSkip(skip: SkipOnce): Promise<void>;
   /** Forgets a skip, and resumes its automation if the skip had paused it. */
   releaseSkip(id: string): Promise<void>;

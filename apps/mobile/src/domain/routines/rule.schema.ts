@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { AccessoryAction } from '../accessory/accessory.typings';
+import { stateChangeSchema } from '../accessory/stateChange.schema';
 import { METRICS } from '../comfort/comfortBands';
 import { DAY, WEEKDAYS } from '../time';
 
@@ -25,32 +25,13 @@ export const WATCHED_STATES = [
 ] as const;
 
 const finite = v.pipe(v.number(), v.finite());
-const percent = v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(100)));
 const id = v.pipe(v.string(), v.nonEmpty());
 const name = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH));
 /** Milliseconds after 00:00 on the home's clocks. */
 const timeOfDay = v.pipe(v.number(), v.minValue(0), v.maxValue(DAY - 1));
 const weekdays = v.pipe(v.array(v.picklist(WEEKDAYS)), v.nonEmpty());
 
-const actionSchema: v.GenericSchema<AccessoryAction> = v.object({
-  accessoryId: id,
-  state: v.object({
-    on: v.optional(v.boolean()),
-    brightness: percent,
-    color: v.optional(v.object({ hue: finite, saturation: finite })),
-    kelvin: v.optional(finite),
-    speed: percent,
-    mode: v.optional(v.picklist(['off', 'heat', 'cool', 'heatCool', 'auto', 'dry', 'fan'])),
-    targetTemp: v.optional(finite),
-    targetLow: v.optional(finite),
-    targetHigh: v.optional(finite),
-    open: v.optional(v.boolean()),
-    position: percent,
-    tilt: percent,
-    locked: v.optional(v.boolean()),
-    alarm: v.optional(v.picklist(['home', 'away', 'night', 'vacation', 'custom', 'disarmed'])),
-  }),
-});
+const actionSchema = v.object({ accessoryId: id, state: stateChangeSchema });
 
 const thresholdSchema = v.object({
   kind: v.literal('threshold'),

@@ -30,7 +30,7 @@ const ACTIVITIES: Record<string, AccessoryState['activity']> = {
 };
 
 /** Readings keep their old unit for a while after the hub's has changed. Commands never do. */
-function getClimateUnit(attributes: Record<string, unknown>, hubUnit: TemperatureUnit) {
+export function getClimateUnit(attributes: Record<string, unknown>, hubUnit: TemperatureUnit) {
   return readUnit(attributes.temperature_unit) ?? hubUnit;
 }
 

@@ -1,0 +1,33 @@
+import type { AutomationPlatform } from '@/domain/routines/automation.typings';
+import { getRibbonSpan } from '@/domain/schedule/ribbonEvents';
+import { mergeRuns } from '@/domain/schedule/runLog';
+import { DAY, MINUTE } from '@/domain/time';
+import { getDayNumber, KEPT_DAYS } from '@/store/createDayStore';
+import { useHomeStore } from '@/store/homeStore';
+import { useRunLogStore } from '@/store/routineStores';
+
+/** A run's outcome is known only once it ends, so the latest are read again. */
+const OVERLAP = 15 * MINUTE;
+
+/** Copies to the local log what has run since the last entry, also while the app was closed. */
+export async function takeInRuns(
+  platform: AutomationPlatform,
+  homeId: string,
+  timeZone: string,
+): Promise<number> {
+  await useRunLogStore.whenLoaded();
+  const now = Date.now();
+  const last = Object.values(useRunLogStore.getState().days).at(-1)?.at(-1);
+  const since = last ? Math.min(last.at, now) - OVERLAP : getRibbonSpan(now, timeZone).from;
+  const runs = await platform.listRuns({
+    from: Math.max(since, now - KEPT_DAYS * DAY),
+    to: now + MINUTE,
+  });
+  if (useHomeStore.getState().home?.id !== homeId) return 0;
+
+  for (const day of new Set(runs.map(({ at }) => getDayNumber(at)))) {
+    const found = runs.filter(({ at }) => getDayNumber(at) === day);
+    await useRunLogStore.save(day * DAY, (logged = []) => mergeRuns(logged, found));
+  }
+  return runs.length;
+}
