@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
 import { useBackPress } from '@/hooks/useBackPress';
+import { useFloorInView } from '@/hooks/useFloorInView';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
 
 import { closeRoom } from './mapActions';
-import { useFloorInView } from './useFloorInView';
 import { useSceneScheme } from './useSceneScheme';
 
 export type MapView = ReturnType<typeof useMapView>;

@@ -4,12 +4,12 @@ import type { Accessory } from '@/domain/accessory/accessory.typings';
 import { listTurnOffActions } from '@/domain/accessory/turnOffAll';
 import { useAccessories } from '@/hooks/useAccessory';
 import { useBulkContext } from '@/hooks/useBulkContext';
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useFormat } from '@/hooks/useFormat';
 import { useDirectory, useHomeRooms } from '@/hooks/useHome';
 import { useSession } from '@/hooks/useSession';
 
 import { useFilterTypes } from './useFilterTypes';
-import type { FloorInView } from './useFloorInView';
 
 /** Acts on the floor in view, whether a device is on its map or only in one of its rooms. */
 export function useTurnOffAll({ geometry, placements }: FloorInView) {

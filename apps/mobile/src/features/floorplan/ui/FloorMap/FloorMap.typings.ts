@@ -1,4 +1,4 @@
-import type { FloorInView } from '../../lib/useFloorInView';
+import type { FloorInView } from '@/hooks/useFloorInView';
 
 export interface FloorMapProps {
   /** What to draw. */

@@ -1,12 +1,12 @@
 import { ScrollView } from 'react-native';
 
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useFormat } from '@/hooks/useFormat';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useAlerts } from '@/hooks/useSecurity';
 import { Segmented } from '@/ui/Segmented';
 
 import { showFloor } from '../../lib/mapActions';
-import type { FloorInView } from '../../lib/useFloorInView';
 import { styles } from './FloorSwitch.styles';
 
 /** A row from the lowest floor, or a column from the highest. A floor with an alert is marked. */

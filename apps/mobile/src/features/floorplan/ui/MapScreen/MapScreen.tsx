@@ -10,10 +10,10 @@ import { useLayout } from '@/theme';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
+import { WhileInFront } from '@/ui/WhileInFront';
 
 import { useMapView } from '../../lib/useMapView';
 import { Sky } from '../Sky';
-import { WhileInFront } from '../WhileInFront';
 import { MapScreenPhone } from './-Phone';
 import { MapScreenTablet } from './-Tablet';
 import { styles } from './MapScreen.styles';

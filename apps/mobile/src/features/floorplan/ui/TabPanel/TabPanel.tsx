@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { AssistantPanel } from '@/features/assistant';
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useMapFocusStore } from '@/store/mapStore';
 
-import type { FloorInView } from '../../lib/useFloorInView';
 import { TabPanelRooms } from './-Rooms';
 import { TabPanelSecurity } from './-Security';
 import { styles } from './TabPanel.styles';

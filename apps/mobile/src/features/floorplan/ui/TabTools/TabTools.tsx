@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useMapFocusStore } from '@/store/mapStore';
 
-import type { FloorInView } from '../../lib/useFloorInView';
 import { TabToolsControls } from './-Controls';
 import { TabToolsEnvironment } from './-Environment';
 import { TabToolsSecurity } from './-Security';

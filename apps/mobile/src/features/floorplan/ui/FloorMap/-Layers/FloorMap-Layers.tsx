@@ -3,12 +3,12 @@ import { memo, useMemo } from 'react';
 import { boundsAround, boundsMeet } from '@/domain/geometry/bounds';
 import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
 import { groupBy } from '@/domain/plan/groupBy';
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
 import { toLayer, type Frame } from '@/ui/Viewport';
 
 import type { MarkerSpot } from '../../../lib/clusterMarkers';
-import type { FloorInView } from '../../../lib/useFloorInView';
 import { useMarkerSpots } from '../../../lib/useMarkerSpots';
 import { Cluster } from '../../Cluster';
 import { Marker } from '../../Marker';

@@ -7,6 +7,7 @@ import { AlertBanner } from '@/features/shell';
 import { useMapFocusStore } from '@/store/mapStore';
 import { SchemeContext, SPACE, TOUCH_TARGET } from '@/theme';
 import { PANEL_GRIP_HEIGHT, PullUpPanel } from '@/ui/PullUpPanel';
+import { WhileInFront } from '@/ui/WhileInFront';
 
 import { closeRoom } from '../../../lib/mapActions';
 import type { MapView } from '../../../lib/useMapView';
@@ -20,7 +21,6 @@ import { MapTitle } from '../../MapTitle';
 import { OpenRoom } from '../../OpenRoom';
 import { TabPanel } from '../../TabPanel';
 import { TabTools } from '../../TabTools';
-import { WhileInFront } from '../../WhileInFront';
 import { styles } from '../MapScreen.styles';
 
 const TOOLS_HEIGHT = TOUCH_TARGET + SPACE.sm;

@@ -5,6 +5,7 @@ import { DayRibbon } from '@/features/ribbon';
 import { AlertBanner } from '@/features/shell';
 import { SchemeContext, SPACE } from '@/theme';
 import { SidePanel } from '@/ui/SidePanel';
+import { WhileInFront } from '@/ui/WhileInFront';
 
 import type { MapView } from '../../../lib/useMapView';
 import { FitButton } from '../../FitButton';
@@ -17,7 +18,6 @@ import { MapTitle } from '../../MapTitle';
 import { OpenRoom } from '../../OpenRoom';
 import { TabPanel } from '../../TabPanel';
 import { TabTools } from '../../TabTools';
-import { WhileInFront } from '../../WhileInFront';
 import { styles } from '../MapScreen.styles';
 
 /** Below this height, as on a phone on its side, the map needs its whole column. */

@@ -7,6 +7,7 @@ import { isAtEase } from '@/domain/comfort/comfortBands';
 import { pickReading } from '@/domain/comfort/roomClimate';
 import type { HomeRoom } from '@/domain/rooms/homeRooms';
 import { useAccessories } from '@/hooks/useAccessory';
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useFormat } from '@/hooks/useFormat';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useRoomClimate } from '@/hooks/useRoomClimate';
@@ -19,7 +20,6 @@ import { Text } from '@/ui/Text';
 
 import { openRoom } from '../../../lib/mapActions';
 import { getRoomIcon } from '../../../lib/roomIcon';
-import type { FloorInView } from '../../../lib/useFloorInView';
 import { useUnknownStatus } from '../../../lib/useTabStatus';
 import { TabPanelMore } from '../-More';
 import { MOST_ROWS } from '../TabPanel.const';

@@ -1,5 +1,6 @@
 import type { Accessory } from '@/domain/accessory/accessory.typings';
-import { getAlert, getClosure, isSecurityDevice } from '@/domain/security/securityStatus';
+import { isSecurityDevice } from '@/domain/security/securityStatus';
+import { FINE, getUrgency } from '@/domain/security/urgency';
 import { AccessoryRow } from '@/features/accessories';
 import { useAccessories } from '@/hooks/useAccessory';
 import { useFormat } from '@/hooks/useFormat';
@@ -10,14 +11,6 @@ import { Section } from '@/ui/Section';
 import { useUnknownStatus } from '../../../lib/useTabStatus';
 import { TabPanelMore } from '../-More';
 import { MOST_ROWS } from '../TabPanel.const';
-
-const FINE = 4;
-
-function getUrgency(accessory: Accessory): number {
-  if (getAlert(accessory)) return 0;
-  const closure = accessory.reachable ? getClosure(accessory) : 'unknown';
-  return ['open', 'unlocked', 'unknown'].indexOf(closure ?? '') + 1 || FINE;
-}
 
 function sortOut(accessories: Accessory[]) {
   const ranked = accessories

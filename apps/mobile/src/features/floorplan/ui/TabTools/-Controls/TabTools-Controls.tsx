@@ -1,12 +1,12 @@
 import { ScrollView } from 'react-native-gesture-handler';
 
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '@/ui/Button';
 import { Segmented } from '@/ui/Segmented';
 
 import { filterBy } from '../../../lib/mapActions';
 import { useFilterTypes } from '../../../lib/useFilterTypes';
-import type { FloorInView } from '../../../lib/useFloorInView';
 import { useTurnOffAll } from '../../../lib/useTurnOffAll';
 import { styles } from '../TabTools.styles';
 

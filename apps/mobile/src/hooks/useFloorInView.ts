@@ -4,8 +4,9 @@ import { deriveFloor } from '@/domain/geometry/deriveFloor';
 import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
 import { getMainLevel } from '@/domain/plan/placing/trays';
 import type { Floor, Placement } from '@/domain/plan/plan.schema';
-import { usePlan } from '@/hooks/useHome';
 import { useMapStore } from '@/store/mapStore';
+
+import { usePlan } from './useHome';
 
 export interface FloorInView {
   /** Those with something drawn, lowest first. */
