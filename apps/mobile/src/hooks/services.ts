@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import type { HubAccess } from '@/domain/platform/hub.typings';
 import type { HomePlatform } from '@/domain/platform/platform.typings';
 import type { DeviceLocale, NetworkState, SecretStore } from '@/domain/services/device.typings';
+import type { CalendarSource, LocationSource } from '@/domain/services/whereabouts.typings';
 
 /** What lies outside the app. Each is picked once, in `providers`. */
 export interface Services {
@@ -12,6 +13,10 @@ export interface Services {
   network: NetworkState;
   /** The device's language, zone and clock. */
   locale: DeviceLocale;
+  /** The device's calendar. A browser has none. */
+  calendar: CalendarSource | null;
+  /** The device's position. */
+  location: LocationSource;
   /** The best of some addresses at which a hub answers. It sends no token. */
   findHub(urls: string[]): Promise<string>;
   createHub(access: HubAccess): HomePlatform;

@@ -13,7 +13,7 @@ const LOW_BATTERY_PERCENT = 20;
 const VITAL_NAME = new RegExp(
   '(^|[^a-z])(' +
     'fridge|refrigerator|freezer|router|modem|server|nas|ups|wi-?fi|network|internet|' +
-    'home ?assistant|aquarium|fish ?tank|sump|boiler|cpap|oxygen|medical|' +
+    'computer|pc|workstation|home ?assistant|aquarium|fish ?tank|sump|boiler|cpap|oxygen|medical|' +
     'frigo|frigorifer[oi]|congelator[ei]|surgelator[ei]|acquari[oi]|caldaia|ossigeno|rete' +
     ')s?($|[^a-z])',
 );
