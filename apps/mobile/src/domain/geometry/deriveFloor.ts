@@ -45,17 +45,19 @@ const isSameDrawing = (p: Drawing, q: Drawing) =>
       p[part].length === q[part].length && p[part].every((item, index) => item === q[part][index]),
   );
 
-const byPlan = new WeakMap<Drawing, Map<number, FloorGeometry>>();
-/** Keyed by a floor's first room, so that an entry lives only as long as some plan holds it. */
-const byContent = new WeakMap<object, { drawing: Drawing; geometry: FloorGeometry }>();
+interface Derived {
+  drawing: Drawing;
+  geometry: FloorGeometry;
+}
 
-function findOrCompute(drawing: Drawing, level: number): FloorGeometry {
-  const key = drawing.rooms[0];
-  const last = key && byContent.get(key);
-  if (last && isSameDrawing(last.drawing, drawing)) return last.geometry;
-  const geometry = computeFloor(drawing, level);
-  if (key) byContent.set(key, { drawing, geometry });
-  return geometry;
+const byPlan = new WeakMap<Drawing, Map<number, Derived>>();
+/** The floor last asked for, by its first room, so that it lives only while some plan holds it. */
+const byContent = new WeakMap<object, Derived>();
+
+function findOrCompute(drawing: Drawing, level: number): Derived {
+  const last = drawing.rooms[0] && byContent.get(drawing.rooms[0]);
+  if (last && isSameDrawing(last.drawing, drawing)) return last;
+  return { drawing, geometry: computeFloor(drawing, level) };
 }
 
 /**
@@ -63,8 +65,9 @@ function findOrCompute(drawing: Drawing, level: number): FloorGeometry {
  * rooms, walls, openings or furniture change, so it can be called while rendering.
  */
 export function deriveFloor(plan: Drawing, level: number): FloorGeometry {
-  const floors = byPlan.get(plan) ?? new Map<number, FloorGeometry>();
-  const geometry = floors.get(level) ?? findOrCompute(pickFloor(plan, level), level);
-  byPlan.set(plan, floors.set(level, geometry));
-  return geometry;
+  const floors = byPlan.get(plan) ?? new Map<number, Derived>();
+  const derived = floors.get(level) ?? findOrCompute(pickFloor(plan, level), level);
+  byPlan.set(plan, floors.set(level, derived));
+  if (derived.drawing.rooms[0]) byContent.set(derived.drawing.rooms[0], derived);
+  return derived.geometry;
 }

@@ -4,7 +4,16 @@ import type { Room } from '../plan/plan.schema';
 import { boundsOf, centreOf, padBounds } from './bounds';
 import { indexByBox } from './boxIndex';
 import type { Bounds, RoomGeometry, Shape } from './geometry.typings';
-import { polygonArea, ringsOf, shapeArea, signedArea, totalArea } from './polygon';
+import {
+  distanceToEdges,
+  edgesOf,
+  isInShapes,
+  polygonArea,
+  ringsOf,
+  shapeArea,
+  signedArea,
+  totalArea,
+} from './polygon';
 import { regionOfRings, toShapes } from './region';
 
 /** Boxes are shrunk by this, so that rooms which only share an edge are not cut by each other. */
@@ -16,6 +25,12 @@ function findCentre(shapes: Shape[], bounds: Bounds): Pick<RoomGeometry, 'centre
   const rings = ringsOf([largest]).map((ring) => ring.map(({ x, y }) => [x, y]));
   const box = boundsOf(largest.outline);
   const pole = polylabel(rings, Math.max(Math.min(box.width, box.height) / 20, 0.01));
+  // In a long room many points are about as deep, and the middle one looks right.
+  const middle = centreOf(box);
+  const depth = distanceToEdges(middle, ringsOf([largest]).flatMap(edgesOf));
+  if (depth > pole.distance * 0.85 && isInShapes(middle, [largest])) {
+    return { centre: middle, clearance: depth };
+  }
   return { centre: { x: pole[0]!, y: pole[1]! }, clearance: pole.distance };
 }
 

@@ -2,8 +2,16 @@ import type { Furniture, Point } from '../plan/plan.schema';
 import { boundsOf, cornersOf, padBounds } from './bounds';
 import { indexByBox } from './boxIndex';
 import type { Segment, Shape } from './geometry.typings';
-import { add, advance, cross, direction, distanceToSegment } from './vector';
-import { rotate, subtract, turnRight } from './vector';
+import {
+  add,
+  advance,
+  cross,
+  direction,
+  distanceToSegment,
+  rotate,
+  subtract,
+  turnRight,
+} from './vector';
 
 const TOUCH_M = 0.0005;
 

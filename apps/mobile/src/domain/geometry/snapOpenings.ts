@@ -4,8 +4,18 @@ import { indexByBox } from './boxIndex';
 import { findRoomAt } from './findRoomAt';
 import type { OpeningGeometry, RoomGeometry, Segment, Shape } from './geometry.typings';
 import { bandAround, edgesOf, ringsOf } from './polygon';
-import { advance, cross, direction, distance, distanceToSegment, dot } from './vector';
-import { midpoint, negate, subtract, turnRight } from './vector';
+import {
+  advance,
+  cross,
+  direction,
+  distance,
+  distanceToSegment,
+  dot,
+  midpoint,
+  negate,
+  subtract,
+  turnRight,
+} from './vector';
 
 /** How far an opening may lie from the wall that it belongs in. */
 const REACH_M = 0.5;

@@ -13,6 +13,7 @@ import type { Cell, RoomBrief } from './layout/layout.typings';
 import { planOpenings } from './layout/planOpenings';
 import { MARKER_AREA_M2, sumAreas, toStep } from './layout/sliceBox';
 import { placeAll, type PlacingOptions } from './placeAll';
+import { getWantedOpening } from './placing/wantedOpening';
 import { DEFAULT_ROOM_HEIGHT_M, type Floorplan, type Room } from './plan.schema';
 import { fitName, guessRoomUse, type RoomUse } from './roomName';
 
@@ -43,7 +44,9 @@ const ORIGIN = { x: 2, y: 2 };
 
 function makeBrief(source: PlatformRoom, accessories: AccessoryInfo[] = []): RoomBrief {
   const use = guessRoomUse(source.name);
-  const area = Math.max(USUAL_AREA_M2[use], SPARE_AREA_M2 + accessories.length * MARKER_AREA_M2);
+  // A marker that is tied to an opening is off the grid of the others, and takes more room.
+  const markers = accessories.length + accessories.filter(getWantedOpening).length / 2;
+  const area = Math.max(USUAL_AREA_M2[use], SPARE_AREA_M2 + markers * MARKER_AREA_M2);
   return { source, use, area, accessories };
 }
 

@@ -1,8 +1,14 @@
 import * as v from 'valibot';
 
 import { floorplanSchema, type Floorplan, type Point } from '../plan/plan.schema';
-import { findNameProblem, findOutlineProblem, FLOOR_LEVELS } from '../plan/validateRoom';
-import { FURNITURE_SIZE_M, REACH_M, ROOM_HEIGHT_M } from '../plan/validateRoom';
+import {
+  findNameProblem,
+  findOutlineProblem,
+  FLOOR_LEVELS,
+  FURNITURE_SIZE_M,
+  REACH_M,
+  ROOM_HEIGHT_M,
+} from '../plan/validateRoom';
 import { homeSettingsSchema, type HomeSettings } from '../rooms/homeSettings';
 import { checkDetail, refuseValue } from './limits';
 import type { ImportContext, PlanFileResult } from './planFile.typings';

@@ -1,8 +1,16 @@
 import type { OpeningGeometry } from '@/domain/geometry/geometry.typings';
 import { bandAround } from '@/domain/geometry/polygon';
 import { formatPoint, linePath, ringPath } from '@/domain/geometry/svgPath';
-import { advance, direction, distance, midpoint } from '@/domain/geometry/vector';
-import { negate, rotate, roundLength, turnRight } from '@/domain/geometry/vector';
+import {
+  advance,
+  direction,
+  distance,
+  midpoint,
+  negate,
+  rotate,
+  roundLength,
+  turnRight,
+} from '@/domain/geometry/vector';
 import type { Point } from '@/domain/plan/plan.schema';
 
 import type { OpeningStatus } from './PlanDrawing.typings';

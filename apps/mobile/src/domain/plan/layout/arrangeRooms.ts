@@ -5,7 +5,7 @@ import { sliceBox, sumAreas, toStep } from './sliceBox';
 
 /** Arrangements are tried until this many pairs of rooms have been compared. */
 const EFFORT = 40_000;
-const MOST_TRIES = 400;
+const MOST_TRIES = 300;
 const DOORWAY_M = 1.4;
 const NARROWEST_M = 2.25;
 const BAY_M = 1;
@@ -46,7 +46,7 @@ function rateRoom({ box, use }: Cell, cells: Cell[], house: Bounds): number {
   if (use === 'dining' && !beside.includes('kitchen')) cost += 2;
   // Gardens and balconies lie along the bottom.
   if (use === 'living' && !isAtBottom) cost += 0.5;
-  if (use === 'garage' && isAtBottom) cost += 1;
+  if ((use === 'garage' || use === 'hall') && isAtBottom) cost += 1;
   return cost;
 }
 

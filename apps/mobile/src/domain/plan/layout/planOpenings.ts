@@ -113,9 +113,10 @@ export function planOpenings(cells: Cell[], isEntryFloor: boolean): OpeningSketc
   }
 
   const isOuter = ({ cell, beyond }: Stretch) => isIndoors(cell) !== isIndoors(beyond);
-  const [entry] = cells
-    .filter((cell) => isEntryFloor && isIndoors(cell) && byCell.get(cell)!.some(isOuter))
-    .sort((p, q) => THROUGH_COST[p.use] - THROUGH_COST[q.use]);
+  const [front] = stretches
+    .filter((side) => isIndoors(side.cell) && !side.beyond && lengthOf(side) >= LEAST_SLOT_M)
+    .sort((p, q) => THROUGH_COST[p.cell.use] - THROUGH_COST[q.cell.use]);
+  if (isEntryFloor && front) book(front, 'door');
 
   for (const [cell, sides] of byCell) {
     const outer = sides.filter(isOuter);
@@ -135,10 +136,7 @@ export function planOpenings(cells: Cell[], isEntryFloor: boolean): OpeningSketc
     provide('garage', Math.max(countWanted(cell.accessories, 'garage'), hasGarageDoor ? 1 : 0));
     const ownDoors = PRIVATE.includes(cell.use) ? sides.filter((side) => booked.has(side)) : [];
     const doors = count([...new Set([...outer, ...ownDoors])], 'door');
-    provide(
-      'door',
-      Math.max(countWanted(cell.accessories, 'door') - doors, cell === entry ? 1 : 0),
-    );
+    provide('door', countWanted(cell.accessories, 'door') - doors);
     if (isIndoors(cell) && cell.use !== 'garage') {
       for (const side of outer) {
         if (slotOn(side) >= 2) book(side, 'window');

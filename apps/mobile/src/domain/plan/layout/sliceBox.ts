@@ -3,7 +3,7 @@ import { clamp } from '../../geometry/vector';
 
 const STEP_M = 0.25;
 /** What a marker takes up, with the space that keeps it apart from the next. */
-export const MARKER_AREA_M2 = 2.4;
+export const MARKER_AREA_M2 = 2.6;
 
 export const toStep = (metres: number) => Math.round(metres / STEP_M) * STEP_M;
 
