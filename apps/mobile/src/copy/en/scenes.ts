@@ -4,6 +4,7 @@ export const scenes = {
   add: 'New scene',
   edit: 'Edit scene',
   run: 'Run',
+  ran: 'Ran {{name}}',
   runNamed: 'Run {{name}}',
   devices_one: '{{count}} device',
   devices_other: '{{count}} devices',

@@ -6,6 +6,7 @@ export const scenes: typeof english = {
   add: 'Nuova scena',
   edit: 'Modifica scena',
   run: 'Avvia',
+  ran: 'Scena avviata: {{name}}',
   runNamed: 'Avvia {{name}}',
   devices_one: '{{count}} dispositivo',
   devices_other: '{{count}} dispositivi',

@@ -124,3 +124,8 @@ export type DraftTrigger = v.InferOutput<typeof draftTriggerSchema>;
 export type DraftCondition = v.InferOutput<typeof draftConditionSchema>;
 export type AutomationDraft = v.InferOutput<typeof automationDraftSchema>;
 export type SkipOnce = v.InferOutput<typeof skipSchema>;
+
+/** The paths of a draft's fields that do not pass, such as `name` and `conditions.0.value`. */
+export function listWrongFields(schema: v.GenericSchema, draft: unknown): string[] {
+  return v.safeParse(schema, draft).issues?.map((issue) => v.getDotPath(issue) ?? '') ?? [];
+}

@@ -24,9 +24,14 @@ export function getTimeOfDay(at: number, timeZone: string): number {
   return readClock(at, timeZone) % DAY;
 }
 
+/** Days since 1970-01-01 on the zone's calendar. */
+export function getDayOrdinal(at: number, timeZone: string): number {
+  return Math.floor(readClock(at, timeZone) / DAY);
+}
+
 export function getWeekday(at: number, timeZone: string): Weekday {
   // 1970-01-01 was a Thursday.
-  return WEEKDAYS[(Math.floor(readClock(at, timeZone) / DAY) + 3) % 7] as Weekday;
+  return WEEKDAYS[(getDayOrdinal(at, timeZone) + 3) % 7] as Weekday;
 }
 
 /** The day that holds an instant, or one some days before or after it. */
@@ -37,7 +42,7 @@ export function getLocalDay(at: number, timeZone: string, daysAhead = 0): LocalD
     from,
     to: noon.add(1, 'day').startOf('day').valueOf(),
     weekday: getWeekday(from, timeZone),
-    ordinal: Math.floor(readClock(from, timeZone) / DAY),
+    ordinal: getDayOrdinal(from, timeZone),
   };
 }
 

@@ -1,0 +1,2 @@
+export { AutomationEditor } from './ui/AutomationEditor';
+export { AutomationsScreen } from './ui/AutomationsScreen';

@@ -1,0 +1,1 @@
+export { AutomationEditorForm } from './AutomationEditor-Form';

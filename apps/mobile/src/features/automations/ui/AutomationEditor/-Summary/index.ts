@@ -1,0 +1,1 @@
+export { AutomationEditorSummary } from './AutomationEditor-Summary';

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { toDraft } from '@/domain/routines/automationDraft';
+import { ListState } from '@/features/routines';
+import { goBack } from '@/hooks/goBack';
+import { useAutomationListing } from '@/hooks/routines/useSchedule';
+import { useFormat } from '@/hooks/useFormat';
+import { Screen } from '@/ui/Screen';
+
+import { startDraft } from '../../lib/blankDrafts';
+import { AutomationEditorForm } from './-Form';
+import { AutomationEditorSummary } from './-Summary';
+
+interface AutomationEditorProps {
+  /** Left out for a new automation. */
+  id?: string;
+  /** What a new one starts from: an `AutomationDraft` as JSON. */
+  draft?: string;
+}
+
+export function AutomationEditor({ id, draft }: AutomationEditorProps) {
+  const { t } = useFormat();
+  const query = useAutomationListing();
+  const automation = query.data?.automations.find((candidate) => candidate.id === id);
+  // Once open, the form stays: a hub drops an automation for a moment whenever it reloads it.
+  const [first, setFirst] = useState(() => (id === undefined ? startDraft(draft) : null));
+  const saved = !first && automation?.editable && toDraft(automation);
+  if (saved) setFirst(saved);
+  if (first) return <AutomationEditorForm first={first} />;
+
+  return (
+    <Screen
+      title={automation?.name ?? t('automations.title')}
+      onBack={() => goBack('/automations')}
+    >
+      {automation ? (
+        <AutomationEditorSummary automation={automation} />
+      ) : (
+        <ListState query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { AutomationEditor } from './AutomationEditor';

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import type { DraftCondition } from '@/domain/routines/rule.schema';
+import { useFormat } from '@/hooks/useFormat';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Segmented } from '@/ui/Segmented';
+import { TimeField } from '@/ui/TimeField';
+
+import { BLANK_CONDITIONS, RULE_KINDS } from '../../../lib/blankDrafts';
+import type { FieldsProps } from '../../../lib/fields.typings';
+import { TestFields } from '../../TestFields';
+import { WeekdayChips } from '../../WeekdayChips';
+import { styles } from '../ConditionList.styles';
+
+const ENDS = [
+  ['after', 'from'],
+  ['before', 'to'],
+] as const;
+
+export function ConditionListItem(props: FieldsProps<DraftCondition> & { onRemove(): void }) {
+  const { value, isWrong, onChange, onRemove } = props;
+  const { t, uses24Hours, language } = useFormat();
+  return (
+    <Card testID="condition">
+      <Segmented
+        label={t('automations.editor.condition')}
+        options={RULE_KINDS.map((kind) => ({
+          value: kind,
+          label: t(`automations.editor.kind.${kind}`),
+        }))}
+        value={value.kind}
+        onChange={(kind) => kind !== value.kind && onChange(BLANK_CONDITIONS[kind])}
+      />
+      {value.kind === 'time' && (
+        <>
+          <View style={styles.hours}>
+            {ENDS.map(([field, word]) => (
+              <TimeField
+                key={field}
+                label={t(`automations.editor.${word}`)}
+                value={value[field]}
+                uses24Hours={uses24Hours || language === 'it'}
+                onChange={(time) => onChange({ ...value, [field]: time })}
+              />
+            ))}
+          </View>
+          <WeekdayChips
+            value={value.weekdays}
+            isWrong={isWrong}
+            onChange={(weekdays) => onChange({ ...value, weekdays })}
+          />
+        </>
+      )}
+      {value.kind === 'sun' && (
+        <Segmented
+          label={t('automations.editor.kind.sun')}
+          options={[
+            { value: 'up', label: t('automations.rule.sunUp') },
+            { value: 'down', label: t('automations.rule.sunDown') },
+          ]}
+          value={value.isUp ? 'up' : 'down'}
+          onChange={(sun) => onChange({ ...value, isUp: sun === 'up' })}
+        />
+      )}
+      {(value.kind === 'threshold' || value.kind === 'state') && (
+        <TestFields value={value} isWrong={isWrong} onChange={onChange} />
+      )}
+      <Button variant="text" label={t('automations.editor.removeCondition')} onPress={onRemove} />
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export { ConditionListItem } from './ConditionList-Item';

@@ -1,0 +1,1 @@
+export { SceneChoice } from './SceneChoice';

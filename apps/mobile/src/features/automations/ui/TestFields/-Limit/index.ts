@@ -1,0 +1,1 @@
+export { TestFieldsLimit } from './TestFields-Limit';

@@ -1,0 +1,1 @@
+export { TestFields } from './TestFields';

@@ -1,0 +1,81 @@
+import { MAX_SUN_OFFSET_MIN, type DraftTrigger } from '@/domain/routines/rule.schema';
+import { useFormat } from '@/hooks/useFormat';
+import { Card } from '@/ui/Card';
+import { Segmented } from '@/ui/Segmented';
+import { Stepper } from '@/ui/Stepper';
+import { TimeField } from '@/ui/TimeField';
+
+import { BLANK_TRIGGERS, RULE_KINDS } from '../../lib/blankDrafts';
+import type { FieldsProps } from '../../lib/fields.typings';
+import { TestFields } from '../TestFields';
+import { WeekdayChips } from '../WeekdayChips';
+
+const OFFSET_STEP_MIN = 15;
+
+export function TriggerFields({ value, isWrong, onChange }: FieldsProps<DraftTrigger>) {
+  const { t, uses24Hours, language } = useFormat();
+
+  function describeOffset(minutes: number) {
+    if (minutes === 0) return t('automations.editor.onTime');
+    const count = Math.abs(minutes);
+    return t(`automations.editor.${minutes < 0 ? 'minutesBefore' : 'minutesAfter'}`, { count });
+  }
+
+  return (
+    <>
+      <Segmented
+        label={t('automations.editor.when')}
+        options={RULE_KINDS.map((kind) => ({
+          value: kind,
+          label: t(`automations.editor.kind.${kind}`),
+          testID: `trigger-${kind}`,
+        }))}
+        value={value.kind}
+        onChange={(kind) => kind !== value.kind && onChange(BLANK_TRIGGERS[kind])}
+      />
+      <Card testID="trigger">
+        {value.kind === 'time' && (
+          <>
+            <TimeField
+              testID="trigger-at"
+              label={t('automations.editor.time')}
+              value={value.timeOfDay}
+              uses24Hours={uses24Hours || language === 'it'}
+              onChange={(timeOfDay) => onChange({ ...value, timeOfDay })}
+            />
+            <WeekdayChips
+              value={value.weekdays}
+              isWrong={isWrong}
+              onChange={(weekdays) => onChange({ ...value, weekdays })}
+            />
+          </>
+        )}
+        {value.kind === 'sun' && (
+          <>
+            <Segmented
+              label={t('automations.editor.kind.sun')}
+              options={(['sunrise', 'sunset'] as const).map((event) => ({
+                value: event,
+                label: t(`automations.sunEvent.${event}`),
+              }))}
+              value={value.event}
+              onChange={(event) => onChange({ ...value, event })}
+            />
+            <Stepper
+              label={t('automations.editor.offset')}
+              value={value.offsetMin}
+              min={-MAX_SUN_OFFSET_MIN}
+              max={MAX_SUN_OFFSET_MIN}
+              step={OFFSET_STEP_MIN}
+              describe={describeOffset}
+              onChange={(offsetMin) => onChange({ ...value, offsetMin })}
+            />
+          </>
+        )}
+        {(value.kind === 'threshold' || value.kind === 'state') && (
+          <TestFields value={value} isWrong={isWrong} onChange={onChange} />
+        )}
+      </Card>
+    </>
+  );
+}

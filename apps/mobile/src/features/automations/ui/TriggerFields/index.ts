@@ -1,0 +1,1 @@
+export { TriggerFields } from './TriggerFields';

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { WEEKDAYS, type Weekday } from '@/domain/time';
+import { FormProblem } from '@/features/routines';
+import { describeWeekday } from '@/hooks/format/describeRule';
+import { useFormat } from '@/hooks/useFormat';
+import { Chip } from '@/ui/Chip';
+
+import type { FieldsProps } from '../../lib/fields.typings';
+import { styles } from './WeekdayChips.styles';
+
+export function WeekdayChips({ value, isWrong, onChange }: FieldsProps<Weekday[]>) {
+  const format = useFormat();
+  const toggle = (toggled: Weekday) =>
+    onChange(WEEKDAYS.filter((day) => value.includes(day) !== (day === toggled)));
+  return (
+    <>
+      <View role="group" aria-label={format.t('automations.editor.days')} style={styles.days}>
+        {WEEKDAYS.map((day) => (
+          <Chip
+            key={day}
+            label={describeWeekday(day, format)}
+            spokenLabel={describeWeekday(day, format, 'dddd')}
+            isSelected={value.includes(day)}
+            onPress={() => toggle(day)}
+          />
+        ))}
+      </View>
+      {isWrong('weekdays') && <FormProblem text={format.t('automations.editor.noDays')} />}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { WeekdayChips } from './WeekdayChips';

@@ -1,0 +1,1 @@
+export { DayRibbonConditions } from './DayRibbon-Conditions';

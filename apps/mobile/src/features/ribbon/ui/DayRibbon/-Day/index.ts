@@ -1,0 +1,1 @@
+export { DayRibbonDay } from './DayRibbon-Day';

@@ -1,0 +1,1 @@
+export { DayRibbonMarker } from './DayRibbon-Marker';

@@ -1,0 +1,1 @@
+export { DayRibbonWindow } from './DayRibbon-Window';

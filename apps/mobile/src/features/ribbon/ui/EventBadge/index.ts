@@ -1,0 +1,1 @@
+export { EventBadge } from './EventBadge';

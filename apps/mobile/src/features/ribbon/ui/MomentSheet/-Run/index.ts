@@ -1,0 +1,1 @@
+export { MomentSheetRun } from './MomentSheet-Run';

@@ -1,0 +1,1 @@
+export { MomentSheet } from './MomentSheet';

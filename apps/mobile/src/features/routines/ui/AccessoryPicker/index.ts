@@ -1,0 +1,1 @@
+export { AccessoryPicker } from './AccessoryPicker';

@@ -1,0 +1,1 @@
+export { TargetListItem } from './TargetList-Item';

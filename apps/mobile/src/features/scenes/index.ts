@@ -1,0 +1,2 @@
+export { SceneEditor } from './ui/SceneEditor';
+export { ScenesScreen } from './ui/ScenesScreen';

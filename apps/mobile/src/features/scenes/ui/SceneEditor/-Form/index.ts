@@ -1,0 +1,1 @@
+export { SceneEditorForm } from './SceneEditor-Form';

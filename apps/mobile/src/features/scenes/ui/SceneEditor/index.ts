@@ -1,0 +1,1 @@
+export { SceneEditor } from './SceneEditor';

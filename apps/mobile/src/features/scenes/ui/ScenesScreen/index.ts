@@ -1,0 +1,1 @@
+export { ScenesScreen } from './ScenesScreen';

@@ -1,0 +1,2 @@
+export { CalendarSection } from './ui/CalendarSection';
+export { LocationSection } from './ui/LocationSection';
