@@ -1,0 +1,1 @@
+export { View3dRoute as default } from '@/features/view3d';

@@ -1,0 +1,1 @@
+export { View3dRoute } from './ui/View3dRoute';

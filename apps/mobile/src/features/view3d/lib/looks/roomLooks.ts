@@ -1,0 +1,28 @@
+import type { Room } from '@/domain/plan/plan.schema';
+import { COMFORT_COLORS, mixColors, PLAN_COLORS } from '@/theme';
+
+import type { Look } from '../stage/lookTable';
+import type { GuardState } from './guardLooks';
+import { getHouseColors, type Scenery } from './scenery';
+
+function getComfortLook({ id, kind }: Room, { readings, scheme }: Scenery): Look {
+  const reading = readings[id];
+  if (reading) return { color: COMFORT_COLORS[scheme][reading.level] };
+  if (kind !== 'indoor') return { color: PLAN_COLORS[scheme][kind] };
+  return { color: COMFORT_COLORS[scheme].noData, hatch: 1 };
+}
+
+function getSecurityLook(states: readonly GuardState[], scenery: Scenery): Look {
+  const { faded, motion } = getHouseColors(scenery);
+  const { alert, floor } = PLAN_COLORS[scenery.scheme];
+  if (states.some(({ status }) => status === 'alert')) return { color: alert, glow: 0.4 };
+  const strength = Math.max(0, ...states.map((state) => state.motion));
+  const plain = scenery.scheme === 'dark' ? floor : faded;
+  return { color: strength > 0 ? mixColors(plain, motion, 0.6 * strength) : plain };
+}
+
+/** `states` are those of the guards in and around the room. */
+export function getRoomLook(room: Room, states: readonly GuardState[], scenery: Scenery): Look {
+  if (scenery.layer === 'environment') return getComfortLook(room, scenery);
+  return getSecurityLook(states, scenery);
+}

@@ -1,0 +1,166 @@
+import type { Point } from '@/domain/plan/plan.schema';
+
+import { fitPose, type Frame, type Lens, type Pose } from '../camera/camera';
+import { CameraRig } from '../camera/cameraRig';
+import { chooseView, type View } from '../camera/chooseView';
+import { LabelBoard } from '../labels/labelBoard';
+import { paintRoomLight, type Glow } from '../mesh/lightGrid';
+import type { House, LightGrid, Storey, Vec3 } from '../mesh/mesh.typings';
+import type { Lighting } from './lighting';
+import { LookTable, type Look } from './lookTable';
+import { arrangeShelves, raiseCorners, type Arrangement, type Shelf } from './shelves';
+
+/** A part of one floor for the camera to show. */
+export interface Subject {
+  /** The floor. */
+  level: number;
+  /** Its corners. */
+  corners: readonly Point[];
+}
+
+const SHELF_EASE_S = 0.14;
+/** Steep enough to see over the walls around a room. */
+const ROOM_PITCH = 0.95;
+
+/**
+ * All that the 3D view shows, free of any renderer, so that a lost GL context takes none of it.
+ * Screens tell it what should be; each frame steps it towards that.
+ */
+export class Stage {
+  readonly rig = new CameraRig();
+  readonly looks: LookTable;
+  readonly labels = new LabelBoard(() => this.wake());
+  /** Grids that were repainted since the renderer last took them. */
+  readonly repainted = new Set<LightGrid>();
+  shelves: Shelf[] = [];
+  /** The corners of what is shown, once the floors have come to rest. */
+  extent: Vec3[] = [];
+  lighting: Lighting | null = null;
+
+  /** The user has moved the camera, so it no longer keeps its subject framed. */
+  private isFree = false;
+  private goalShelves: Shelf[] = [];
+  private arrangement: Arrangement = 'single';
+  private subject: Subject | null = null;
+  private view: View | null = null;
+  private hasStarted = false;
+  private readonly painted = new Map<string, string>();
+  private readonly watchers = new Set<() => void>();
+
+  constructor(readonly house: House) {
+    this.looks = new LookTable(house.slotCount);
+  }
+
+  /** Calls back whenever another frame is needed. */
+  watch(watcher: () => void): () => void {
+    this.watchers.add(watcher);
+    return () => this.watchers.delete(watcher);
+  }
+
+  setLook(slot: number, look: Look): void {
+    if (this.looks.set(slot, look)) this.wake();
+  }
+
+  setGlows({ grid, geometry }: Storey, roomIndex: number, glows: readonly Glow[]): void {
+    const room = geometry.rooms[roomIndex]!;
+    const signature = JSON.stringify(glows);
+    if ((this.painted.get(room.room.id) ?? '[]') === signature) return;
+    this.painted.set(room.room.id, signature);
+    paintRoomLight(grid, room, roomIndex, glows);
+    this.repainted.add(grid);
+    this.wake();
+  }
+
+  setLighting(lighting: Lighting): void {
+    this.lighting = lighting;
+    this.wake();
+  }
+
+  setFrame(frame: Frame): void {
+    this.rig.setFrame(frame);
+    this.refit();
+  }
+
+  arrange(arrangement: Arrangement, level: number): void {
+    if (arrangement !== this.arrangement) this.view = null;
+    this.arrangement = arrangement;
+    this.goalShelves = arrangeShelves(this.house.storeys, arrangement, level);
+    this.shelves = this.goalShelves.map((goal, index) => {
+      return { ...(this.shelves[index] ?? goal), isShown: goal.isShown };
+    });
+    this.extent = this.goalShelves.flatMap((shelf) =>
+      shelf.isShown ? raiseCorners(shelf, shelf.storey.outline) : [],
+    );
+    this.rig.setExtent(this.extent);
+    this.refit();
+  }
+
+  /** Flies to a part of the house, or to all of it, from the side that the camera is on. */
+  show(subject: Subject | null): void {
+    this.subject = subject;
+    this.isFree = false;
+    this.refit();
+  }
+
+  /** Frames the subject again, from a given side or else from the best one. */
+  lookFrom(view: View | null): void {
+    this.view = view;
+    this.show(this.subject);
+  }
+
+  /** Hands the camera to the user. */
+  steer(move: (rig: CameraRig) => void): void {
+    move(this.rig);
+    this.view = { yaw: this.rig.goal.yaw, pitch: this.rig.goal.pitch };
+    this.isFree = true;
+    this.wake();
+  }
+
+  /** Where the user has put the camera over the whole house, if they have. */
+  getFreePose(): Pose | null {
+    return this.isFree && !this.subject ? { ...this.rig.goal } : null;
+  }
+
+  restore(pose: Pose): void {
+    this.steer((rig) => rig.flyTo(pose));
+  }
+
+  /** Moves everything on, labels included. The first step, and an endless one, arrive at once. */
+  step(elapsed: number): { lens: Lens; isMoving: boolean } {
+    const seconds = this.hasStarted ? elapsed : Infinity;
+    this.hasStarted = true;
+    const moves = [this.rig.step(seconds), this.looks.step(seconds), this.stepShelves(seconds)];
+    const lens = this.rig.getLens();
+    this.labels.layOut(lens, this.rig.frame, this.shelves);
+    return { lens, isMoving: moves.includes(true) };
+  }
+
+  private stepShelves(seconds: number): boolean {
+    const left = Math.exp(-seconds / SHELF_EASE_S);
+    let isMoving = false;
+    this.shelves.forEach((shelf, index) => {
+      for (const key of ['elevation', 'innerHeight'] as const) {
+        const goal = this.goalShelves[index]![key];
+        const gap = (shelf[key] - goal) * left;
+        shelf[key] = Math.abs(gap) < 0.005 ? goal : goal + gap;
+        isMoving ||= shelf[key] !== goal;
+      }
+    });
+    return isMoving;
+  }
+
+  private refit(): void {
+    const { rig, subject, extent } = this;
+    if (!this.isFree && extent.length > 0) {
+      const { yaw, pitch } = this.view ?? chooseView(extent, this.arrangement, rig.goalFrame);
+      const shelf = this.goalShelves.find(({ storey }) => storey.floor.level === subject?.level);
+      const points = shelf && subject ? raiseCorners(shelf, subject.corners) : extent;
+      rig.flyTo(fitPose(points, yaw, shelf ? Math.max(pitch, ROOM_PITCH) : pitch, rig.goalFrame));
+    }
+    this.wake();
+  }
+
+  private wake(): void {
+    this.watchers.forEach((watcher) => watcher());
+  }
+}

@@ -1,0 +1,1 @@
+export { CameraTools } from './CameraTools';

@@ -1,0 +1,1 @@
+export { DeviceLabel } from './DeviceLabel';

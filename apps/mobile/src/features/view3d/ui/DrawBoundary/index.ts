@@ -1,0 +1,1 @@
+export { DrawBoundary } from './DrawBoundary';

@@ -1,0 +1,1 @@
+export { EnvironmentPanelReplay } from './EnvironmentPanel-Replay';

@@ -1,0 +1,1 @@
+export { FlatFallback } from './FlatFallback';

@@ -1,0 +1,1 @@
+export { GuardLabel } from './GuardLabel';

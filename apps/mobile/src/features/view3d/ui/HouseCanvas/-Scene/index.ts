@@ -1,0 +1,1 @@
+export { HouseCanvasScene } from './HouseCanvas-Scene';

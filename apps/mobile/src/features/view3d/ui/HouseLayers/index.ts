@@ -1,0 +1,1 @@
+export { HouseLayers } from './HouseLayers';

@@ -1,0 +1,123 @@
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, useMemo } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { findAlertSource } from '@/domain/security/alertSource';
+import { AlertBanner } from '@/features/shell';
+import { useBackPress } from '@/hooks/useBackPress';
+import { useFloorInView } from '@/hooks/useFloorInView';
+import { useAccessoryIds, useDirectory, usePlan } from '@/hooks/useHome';
+import { useSession } from '@/hooks/useSession';
+import { PALETTES, SchemeContext, SPACE, useLayout } from '@/theme';
+import { WhileInFront } from '@/ui/WhileInFront';
+
+import { getFrame } from '../../lib/camera/getFrame';
+import { isWatched, listGuards } from '../../lib/security/guards';
+import { useShowDevice } from '../../lib/security/useShowDevice';
+import { useOutdoors } from '../../lib/stage/useOutdoors';
+import { useStage } from '../../lib/stage/useStage';
+import { useMeasure } from '../../lib/useMeasure';
+import { showOverview, useViewStore } from '../../lib/viewStore';
+import { CameraTools } from '../CameraTools';
+import { HouseLayers } from '../HouseLayers';
+import { LayerCard } from '../LayerCard';
+import { Orbiter } from '../Orbiter';
+import { RoomPanel } from '../RoomPanel';
+import { ViewHeader } from '../ViewHeader';
+import { styles } from './HouseView.styles';
+
+/** The house fills the screen, and the controls float over it. */
+export function HouseView() {
+  const { roomKey, subject, arrangement: chosen } = useViewStore();
+  const { floors, geometry } = useFloorInView();
+  const { level } = geometry;
+  const arrangement = subject || floors.length === 1 ? 'single' : chosen;
+  const stage = useStage(arrangement, level);
+  const scheme = useOutdoors(stage);
+  const storeys = useMemo(
+    () =>
+      stage.house.storeys.filter(({ floor }) => arrangement !== 'single' || floor.level === level),
+    [stage, arrangement, level],
+  );
+
+  const plan = usePlan();
+  const { accessories } = useDirectory();
+  const { live } = useSession();
+  const watchedIds = useAccessoryIds(isWatched);
+  const guards = useMemo(() => listGuards(plan, accessories), [plan, accessories]);
+  const showDevice = useShowDevice(guards);
+  const hasRoom = roomKey !== null;
+  useBackPress(hasRoom || subject ? showOverview : null);
+
+  const insets = useSafeAreaInsets();
+  const isWide = useLayout().hasSidePanel;
+  const [screen, measureScreen] = useMeasure();
+  const [header, measureHeader] = useMeasure();
+  const [dock, measureDock] = useMeasure();
+  const [side, measureSide] = useMeasure();
+  const sideWidth = isWide && hasRoom ? (side?.width ?? 0) : 0;
+  const frame = useMemo(
+    () => screen && header && getFrame({ screen, header, dock, sideWidth, isWide, hasRoom }),
+    [screen, header, dock, sideWidth, isWide, hasRoom],
+  );
+  useLayoutEffect(() => {
+    if (frame) stage.setFrame(frame);
+  }, [stage, frame]);
+
+  const sides = { paddingLeft: insets.left + SPACE.ms, paddingRight: insets.right + SPACE.ms };
+  const tools = <CameraTools stage={stage} arrangement={arrangement} />;
+  return (
+    <View
+      testID="view3d"
+      onLayout={measureScreen}
+      style={[styles.screen, { backgroundColor: PALETTES[scheme].page }]}
+    >
+      <SchemeContext value={scheme}>
+        {/* Behind another screen it keeps its stage, and gives the GPU back. */}
+        <WhileInFront>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {frame && (
+            <Orbiter stage={stage}>
+              <HouseLayers stage={stage} storeys={storeys} guards={guards} />
+            </Orbiter>
+          )}
+        </WhileInFront>
+        <View
+          onLayout={measureHeader}
+          style={[
+            styles.header,
+            sides,
+            { paddingTop: insets.top + SPACE.ms, marginRight: sideWidth },
+          ]}
+        >
+          <ViewHeader floors={floors} level={arrangement === 'single' ? level : undefined}>
+            {isWide && !hasRoom && tools}
+          </ViewHeader>
+          <AlertBanner
+            onViewSensors={(alert) => showDevice(findAlertSource(alert, live.getAll(watchedIds)))}
+          />
+        </View>
+        {!hasRoom && (
+          <View
+            onLayout={measureDock}
+            style={[
+              styles.dock,
+              isWide && styles.wideDock,
+              sides,
+              { paddingBottom: insets.bottom + SPACE.ms },
+            ]}
+          >
+            {!isWide && tools}
+            <LayerCard onShow={showDevice} />
+          </View>
+        )}
+      </SchemeContext>
+      {hasRoom && screen && (
+        <WhileInFront>
+          <RoomPanel roomKey={roomKey} height={screen.height} onLayout={measureSide} />
+        </WhileInFront>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { Orbiter } from './Orbiter';

@@ -1,0 +1,1 @@
+export { PinnedLabel } from './PinnedLabel';

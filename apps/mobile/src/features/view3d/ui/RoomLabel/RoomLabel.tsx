@@ -1,0 +1,96 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+
+import type { Accessory, Metric } from '@/domain/accessory/accessory.typings';
+import { isAtEase } from '@/domain/comfort/comfortBands';
+import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
+import type { HomeRoom } from '@/domain/rooms/homeRooms';
+import { useAccessories } from '@/hooks/useAccessory';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout, usePalette } from '@/theme';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+import type { ShownReading } from '../../lib/environment/readings';
+import { RANK } from '../../lib/labels/ranks';
+import { openRoom } from '../../lib/openRoom';
+import { styles } from '../labels.styles';
+import { PinnedLabel } from '../PinnedLabel';
+
+interface RoomLabelProps extends Partial<ShownReading> {
+  /** As the user knows it. */
+  room: HomeRoom;
+  /** As it is drawn. */
+  geometry: RoomGeometry;
+  /** `name` leaves the reading out. In the `past`, what is heating now is left out. */
+  shows: 'name' | 'now' | 'past';
+}
+
+const TREND_ICONS = { rising: 'arrow-top-right', falling: 'arrow-bottom-right' } as const;
+/** These are bare numbers without their unit. */
+const NEEDS_UNIT: readonly Metric[] = ['aqi', 'co2', 'pm25'];
+
+const findActivity = (thermostats: Accessory[]) =>
+  (['heating', 'cooling'] as const).find((activity) =>
+    thermostats.some(({ state }) => state.activity === activity),
+  );
+
+export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
+  const { room, geometry, shows, metric, value, level, trend } = props;
+  const { t, reading, shortReading } = useFormat();
+  const palette = usePalette();
+  const { hasRail } = useLayout();
+  const thermostatIds = useMemo(
+    () => room.accessories.flatMap(({ id, type }) => (type === 'climate' ? id : [])),
+    [room],
+  );
+  const running = useAccessories(thermostatIds, findActivity);
+  const activity = shows === 'now' ? running : undefined;
+
+  const isKnown = metric !== undefined && value !== undefined;
+  const isNameOnly = shows === 'name' || (!isKnown && geometry.room.kind !== 'indoor');
+  const spoken = [
+    isKnown ? reading(metric, value) : t('common.noData'),
+    level && t(`comfort.level.${level}`),
+    trend && t(`view3d.trend.${trend}`),
+    activity && t(`view3d.activity.${activity}`),
+  ];
+  const knownRank = level && !isAtEase(level) ? RANK.uneasyRoom : RANK.room;
+  const look = { backgroundColor: palette.surface, borderColor: palette.border };
+
+  return (
+    <PinnedLabel
+      testID={`label-room-${room.key}`}
+      label={[room.name, ...(isNameOnly ? [] : spoken)].filter(Boolean).join(', ')}
+      pin={{ ...geometry.centre, level: geometry.room.floorLevel, height: 0.5, sits: 'on' }}
+      rank={isKnown && !isNameOnly ? knownRank : RANK.name}
+      onPress={() => openRoom(room)}
+      style={[styles.pill, shows === 'name' ? styles.bare : look, !hasRail && styles.stacked]}
+    >
+      <Text
+        variant={hasRail ? 'caption' : 'axis'}
+        tone={shows === 'name' || hasRail ? 'text' : 'muted'}
+        numberOfLines={1}
+        style={styles.words}
+      >
+        {room.name}
+      </Text>
+      {!isNameOnly && (
+        <View style={styles.line}>
+          {activity === 'heating' && <Icon name="fire" size={14} tone="accent" />}
+          {activity === 'cooling' && <Icon name="snowflake" size={14} tone="cool" />}
+          {isKnown ? (
+            <Text variant="label" style={styles.value}>
+              {(NEEDS_UNIT.includes(metric) ? reading : shortReading)(metric, value)}
+            </Text>
+          ) : (
+            <Text variant="small" tone="muted">
+              {t('common.noData')}
+            </Text>
+          )}
+          {trend && <Icon name={TREND_ICONS[trend]} size={13} tone="muted" />}
+        </View>
+      )}
+    </PinnedLabel>
+  );
+});

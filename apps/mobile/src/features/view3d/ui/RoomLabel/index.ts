@@ -1,0 +1,1 @@
+export { RoomLabel } from './RoomLabel';

@@ -1,0 +1,1 @@
+export { SecurityPanelItem } from './SecurityPanel-Item';

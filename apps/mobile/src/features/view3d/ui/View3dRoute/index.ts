@@ -1,0 +1,1 @@
+export { View3dRoute } from './View3dRoute';

@@ -1,0 +1,1 @@
+export { View3dScreen } from './View3dScreen';
