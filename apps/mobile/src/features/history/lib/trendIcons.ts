@@ -1,0 +1,5 @@
+export const TREND_ICONS = {
+  rising: 'arrow-top-right',
+  falling: 'arrow-bottom-right',
+  steady: 'arrow-right',
+} as const;

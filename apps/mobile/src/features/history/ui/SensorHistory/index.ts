@@ -1,0 +1,1 @@
+export { SensorHistory } from './SensorHistory';
