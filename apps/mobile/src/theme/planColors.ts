@@ -75,7 +75,7 @@ export const COMFORT_COLORS: Record<Scheme, ComfortColors> = {
 export const SKY_COLORS: Record<Scheme, Record<'day' | 'dusk' | 'night', [string, string]>> = {
   light: {
     day: ['#E4EDF0', '#F7F3EE'],
-    dusk: ['#E9CDBE', '#F3E3D3'],
+    dusk: ['#F2DACB', '#F6E8DA'],
     night: ['#1B2030', '#2B2727'],
   },
   dark: {

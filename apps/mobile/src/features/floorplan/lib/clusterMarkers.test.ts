@@ -1,0 +1,32 @@
+import fc from 'fast-check';
+
+import { distance } from '@/domain/geometry/vector';
+
+import { clusterMarkers } from './clusterMarkers';
+
+const metres = fc.integer({ min: -80, max: 80 }).map((tenths) => tenths / 10);
+const places = fc.array(
+  fc.record({ x: metres, y: metres, roomId: fc.constantFrom('a', 'b', null) }),
+  { maxLength: 60, size: 'max' },
+);
+
+test('every device is in exactly one marker, and no two markers crowd each other', () => {
+  fc.assert(
+    fc.property(places, fc.integer({ min: 1, max: 40 }), (list, tenths) => {
+      const spots = list.map((place, index) => ({ ...place, ids: [`${index}`] }));
+      const markers = clusterMarkers(spots, tenths / 10);
+      const idsOf = (all: typeof markers) => all.flatMap(({ ids }) => ids).sort();
+      expect(idsOf(markers)).toEqual(idsOf(spots));
+      const gaps = markers.flatMap((a, index) =>
+        markers.slice(0, index).map((b) => distance(a, b)),
+      );
+      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(tenths / 10 - 1e-9);
+    }),
+    { seed: 11 },
+  );
+});
+
+test('devices with room between them stay where they were placed', () => {
+  const spots = [0, 1.5, 3].map((x) => ({ x, y: 0, roomId: 'a', ids: [`${x}`] }));
+  expect(clusterMarkers(spots, 1.4)).toEqual(spots);
+});

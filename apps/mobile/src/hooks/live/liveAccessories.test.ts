@@ -1,0 +1,41 @@
+import { makeAccessory } from '@/domain/accessory/accessory.fixture';
+
+import { LiveAccessories } from './liveAccessories';
+
+const lamp = (id: string, brightness: number) =>
+  makeAccessory(id, 'light', { on: true, brightness });
+
+function watch() {
+  jest.useFakeTimers();
+  const live = new LiveAccessories();
+  live.setLinked(true);
+  live.replaceAll([lamp('a', 1), lamp('b', 1)]);
+  const [onA, onB] = [jest.fn(), jest.fn()];
+  live.subscribe(['a'], onA);
+  live.subscribe(['b'], onB);
+  return { live, onA, onB };
+}
+
+test('a lone change shows at once, a storm in a few batches, and neither wakes a bystander', () => {
+  const { live, onA, onB } = watch();
+  live.receive(lamp('a', 2));
+  expect(live.get('a')?.state.brightness).toBe(2);
+  for (let step = 1; step <= 200; step++) {
+    jest.advanceTimersByTime(5);
+    live.receive(lamp('a', step / 2));
+  }
+  jest.runAllTimers();
+  expect(live.get('a')?.state.brightness).toBe(100);
+  expect(onA.mock.calls.length).toBeLessThanOrEqual(7);
+  expect(onB).not.toHaveBeenCalled();
+});
+
+test('nothing is known while the link is down, and all is on its return', () => {
+  const { live } = watch();
+  live.setLinked(false);
+  live.receive(lamp('a', 30));
+  expect(live.get('a')).toMatchObject({ reachable: false });
+  expect(live.get('a')?.state).toEqual({});
+  live.setLinked(true);
+  expect(live.getAll(['a', 'b'])).toEqual([lamp('a', 30), lamp('b', 1)]);
+});
