@@ -17,7 +17,7 @@ test('one tap on a slow lamp shows at once and sends one command', async ({ page
   await expect(lamp).toHaveAttribute('aria-busy', 'false');
 
   await pan(page, lamp, { x: 40, y: 30 });
-  await pinch(page, lamp, 1.4);
+  await pinch(page, lamp, 2.4);
   await expect(page.getByTestId('map-fit')).toBeVisible();
   expect(hub.calls).toMatchObject([{ action: 'light.turn_on', entityId: LAMP }]);
   expect(await readCommandLog(page)).toHaveLength(1);

@@ -112,7 +112,7 @@ test('a pan or a pinch that starts on a lamp moves the map and sends nothing', a
   const [start, span] = [await getCentre(lamp), await getSpan(page)];
   await pan(page, lamp, { x: 70, y: -50 });
   await expect.poll(async () => (await getCentre(lamp)).x).toBeGreaterThan(start.x + 40);
-  await pinch(page, lamp, 1.6);
+  await pinch(page, lamp, 2.4);
   await expect.poll(() => getSpan(page)).toBeGreaterThan(span * 1.2);
   await expect.poll(async () => (await lamp.boundingBox())?.width).toBeCloseTo(48, 0);
 
@@ -146,6 +146,7 @@ test('the wheel zooms about the pointer, and the keyboard switches a lamp @table
 
 test('the panel pulls up to list the floor @phone', async ({ page }) => {
   await openDemo(page, { at: '13:00' });
+  await page.getByTestId('tab-controls').click();
   await pan(page, page.getByTestId('panel-handle'), { x: 0, y: -400 });
   await page.getByTestId('room-row-kitchen').click();
   await expect(page.getByTestId('room-details')).toContainText('Kitchen');
