@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import type { HubAccess } from '@/domain/platform/hub.typings';
 import type { HomePlatform } from '@/domain/platform/platform.typings';
 import type { DeviceLocale, NetworkState, SecretStore } from '@/domain/services/device.typings';
+import type { FileExchange } from '@/domain/services/files.typings';
 import type { CalendarSource, LocationSource } from '@/domain/services/whereabouts.typings';
 
 /** What lies outside the app. Each is picked once, in `providers`. */
@@ -17,6 +18,8 @@ export interface Services {
   calendar: CalendarSource | null;
   /** The device's position. */
   location: LocationSource;
+  /** Picks and shares files. */
+  files: FileExchange;
   /** The best of some addresses at which a hub answers. It sends no token. */
   findHub(urls: string[]): Promise<string>;
   createHub(access: HubAccess): HomePlatform;

@@ -1,5 +1,6 @@
 import type { Services } from '@/hooks/services';
 import { deviceCalendar } from '@/services/calendar/deviceCalendar';
+import { files } from '@/services/device/files';
 import { readDeviceLocale } from '@/services/device/locale';
 import { network } from '@/services/device/network';
 import { secrets } from '@/services/device/secrets';
@@ -13,6 +14,7 @@ export function pickServices(): Services {
     locale: readDeviceLocale(),
     calendar: deviceCalendar,
     location: deviceLocation,
+    files,
     findHub,
     createHub: createHomeAssistant,
   };

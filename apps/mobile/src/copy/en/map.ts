@@ -29,6 +29,8 @@ export const map = {
   open3d: 'Open the 3D view',
   edit: 'Edit the floorplan',
   fit: 'Show the whole floor',
+  placeNew_one: 'Place {{count}} new device',
+  placeNew_other: 'Place {{count}} new devices',
   lockAll: 'Lock all',
   locking_one: 'Locking {{count}} lock',
   locking_other: 'Locking {{count}} locks',

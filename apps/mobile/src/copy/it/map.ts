@@ -31,6 +31,8 @@ export const map: typeof english = {
   open3d: 'Apri la vista 3D',
   edit: 'Modifica la pianta',
   fit: 'Mostra tutto il piano',
+  placeNew_one: 'Posiziona {{count}} nuovo dispositivo',
+  placeNew_other: 'Posiziona {{count}} nuovi dispositivi',
   lockAll: 'Blocca tutto',
   locking_one: 'Blocco di {{count}} serratura',
   locking_other: 'Blocco di {{count}} serrature',

@@ -1,12 +1,10 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 import { useFormat } from '@/hooks/useFormat';
 import { IconButton } from '@/ui/IconButton';
 
 import type { MapView } from '../../lib/useMapView';
 
 /** Shows once the user has moved the view. */
-export function FitButton({ view, style }: { view: MapView; style?: StyleProp<ViewStyle> }) {
+export function FitButton({ view }: { view: MapView }) {
   const { t } = useFormat();
   if (!view.isMoved) return null;
   return (
@@ -16,7 +14,6 @@ export function FitButton({ view, style }: { view: MapView; style?: StyleProp<Vi
       icon="fit-to-screen-outline"
       label={t('map.fit')}
       onPress={view.fit}
-      style={style}
     />
   );
 }

@@ -26,7 +26,6 @@ export const styles = StyleSheet.create({
   },
   toolLine: { flexDirection: 'row', gap: SPACE.sm, pointerEvents: 'box-none' },
   gap: { flex: 1, marginLeft: -SPACE.sm, pointerEvents: 'none' },
-  fit: { alignSelf: 'flex-end' },
   faded: { opacity: 0 },
   title: { pointerEvents: 'none' },
   cover: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
@@ -49,5 +48,10 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  sideTitle: { paddingHorizontal: SPACE.md, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  sideTitle: {
+    gap: SPACE.ms,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
 });

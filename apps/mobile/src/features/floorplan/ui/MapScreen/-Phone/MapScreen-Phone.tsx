@@ -19,6 +19,7 @@ import { MapLegend } from '../../MapLegend';
 import { MapTabs } from '../../MapTabs';
 import { MapTitle } from '../../MapTitle';
 import { OpenRoom } from '../../OpenRoom';
+import { PlaceNewButton } from '../../PlaceNewButton';
 import { TabPanel } from '../../TabPanel';
 import { TabTools } from '../../TabTools';
 import { styles } from '../MapScreen.styles';
@@ -71,7 +72,11 @@ export function MapScreenPhone({ view }: { view: MapView }) {
         </View>
         {isMeasured && !roomKey && (
           <View style={[styles.tools, { bottom: dock + SPACE.sm }]}>
-            <FitButton view={view} style={styles.fit} />
+            <View style={styles.toolLine}>
+              <PlaceNewButton />
+              <View style={styles.gap} />
+              <FitButton view={view} />
+            </View>
             <View style={styles.toolLine}>
               <FloorSwitch floor={floor} />
               <View style={styles.gap} />

@@ -16,6 +16,7 @@ import { MapLegend } from '../../MapLegend';
 import { MapTabs } from '../../MapTabs';
 import { MapTitle } from '../../MapTitle';
 import { OpenRoom } from '../../OpenRoom';
+import { PlaceNewButton } from '../../PlaceNewButton';
 import { TabPanel } from '../../TabPanel';
 import { TabTools } from '../../TabTools';
 import { styles } from '../MapScreen.styles';
@@ -89,6 +90,7 @@ export function MapScreenTablet({ view }: { view: MapView }) {
             ) : (
               <View style={styles.sideTitle}>
                 <MapTitle />
+                <PlaceNewButton />
               </View>
             )}
             <TabPanel floor={floor} />

@@ -1,0 +1,1 @@
+export { PlaceNewButton } from './PlaceNewButton';
