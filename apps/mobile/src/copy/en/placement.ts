@@ -1,1 +1,28 @@
-export const placement = {};
+export const placement = {
+  title: 'Place devices',
+  step: 'Step {{position}} of {{total}}',
+  roomless: 'Without a room',
+  progress: '{{placed}} of {{total}} placed',
+  previous: 'Previous room',
+  next: 'Next room',
+  hint: 'Drag a device onto the plan, or tap it and then its place.',
+  hintChosen: 'Tap where {{name}} is.',
+  skip: 'Skip',
+  skipNamed: 'Skip {{name}}',
+  hide: 'Not on map',
+  hideNamed: 'Not on map: {{name}}',
+  status: {
+    waiting: 'To place',
+    skipped: 'Skipped',
+    placed: 'Placed',
+    hidden: 'Not on map',
+  },
+  placeRoom: 'Place these',
+  placeRoomNamed: 'Place these: all of {{name}}',
+  placeAll: 'Place all',
+  empty: {
+    noRooms: 'There is no room to place devices in yet',
+    noDevices: 'Your home has no devices to place',
+    loading: 'Waiting for your home’s devices',
+  },
+};

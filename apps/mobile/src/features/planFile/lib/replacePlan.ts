@@ -1,0 +1,20 @@
+import type { Draft } from '@/domain/editor/editor.typings';
+import { useHomeSettingsStore } from '@/store/homeSettingsStore';
+import { usePlanStore } from '@/store/planStore';
+import { showToast } from '@/store/promptStore';
+
+/** Stores a plan in place of the saved one, and offers to take that back. */
+export async function replacePlan({ plan, settings }: Draft, message: string): Promise<void> {
+  const before = { plan: usePlanStore.getState(), settings: useHomeSettingsStore.getState() };
+  function restore() {
+    void usePlanStore.save(before.plan);
+    if (settings) void useHomeSettingsStore.save(before.settings);
+  }
+
+  if (!(await usePlanStore.save({ plan }))) {
+    restore();
+    return;
+  }
+  if (settings) await useHomeSettingsStore.save(settings);
+  showToast({ text: message, onUndo: restore });
+}

@@ -1,0 +1,1 @@
+export { ImportSheetPreview } from './ImportSheet-Preview';
