@@ -6,7 +6,7 @@ export const shell: typeof english = {
     rooms: 'Stanze',
     routines: 'Routine',
     insights: 'Analisi',
-    settings: 'Opzioni',
+    settings: 'Impostazioni',
   },
   demo: 'Demo',
   link: {

@@ -1,63 +1,59 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
-import { MOTION_MS, usePalette } from '@/theme';
+import { usePalette } from '@/theme';
 
 import { Tappable } from '../Tappable';
 import { styles } from './PullUpPanel.styles';
 import type { PullUpPanelProps } from './PullUpPanel.typings';
+import { usePanelDrag } from './usePanelDrag';
 
-const MOTION = { duration: MOTION_MS };
-const DRAG_SLOP: [number, number] = [-8, 8];
-
-/** A bottom panel that leaves what is behind it touchable. It fills its parent. */
+/**
+ * A panel along the bottom of its parent that leaves the rest touchable. While it is low, a drag
+ * anywhere pulls it up. Once raised its content scrolls, and its grip pulls it down.
+ */
 export function PullUpPanel(props: PullUpPanelProps) {
-  const { lowHeight, highHeight, isRaised, onRaisedChange, onClose, children } = props;
+  const { isRaised, onRaisedChange, children } = props;
   const { t } = useTranslation();
   const palette = usePalette();
-  const heights = useMemo(
-    () => [lowHeight, Math.max(highHeight, lowHeight + 1)],
-    [lowHeight, highHeight],
-  );
+  const { sizing, gripDrag, bodyDrag, wasDragged } = usePanelDrag(props);
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (!isRaised) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [isRaised]);
+  const colors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
-    <BottomSheet
-      index={isRaised ? 1 : 0}
-      snapPoints={heights}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      animateOnMount={false}
-      animationConfigs={MOTION}
-      enablePanDownToClose={onClose !== undefined}
-      // Sideways drags belong to the sliders and the ribbon inside.
-      activeOffsetY={DRAG_SLOP}
-      failOffsetX={DRAG_SLOP}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backgroundComponent={null}
-      handleComponent={null}
-      onChange={(index) => (index < 0 ? onClose?.() : onRaisedChange(index === 1))}
-    >
-      <View
-        style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.border }]}
+    <Animated.View style={[styles.panel, colors, sizing]}>
+      <GestureDetector gesture={gripDrag}>
+        <View collapsable={false}>
+          <Tappable
+            testID="panel-handle"
+            label={t(isRaised ? 'common.collapse' : 'common.expand')}
+            aria-expanded={isRaised}
+            onPress={() => wasDragged() || onRaisedChange(!isRaised)}
+            hitSlop={12}
+            style={styles.grip}
+          >
+            <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+          </Tappable>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        ref={scroller}
+        scrollEnabled={isRaised}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
       >
-        <Tappable
-          testID="panel-handle"
-          label={t(isRaised ? 'common.collapse' : 'common.expand')}
-          aria-expanded={isRaised}
-          onPress={() => onRaisedChange(!isRaised)}
-          hitSlop={12}
-          style={styles.grip}
-        >
-          <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-        </Tappable>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {children}
-        </BottomSheetScrollView>
-      </View>
-    </BottomSheet>
+        <GestureDetector gesture={bodyDrag} touchAction={isRaised ? 'pan-y' : 'pan-x'}>
+          <View collapsable={false} style={styles.body}>
+            {children}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </Animated.View>
   );
 }

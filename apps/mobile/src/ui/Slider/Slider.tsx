@@ -7,18 +7,19 @@ import type { SliderProps } from './Slider.typings';
 export function Slider({ value, onPreview, onCommit, describe, ...rest }: SliderProps) {
   const [dragged, setDragged] = useState<number | null>(null);
   const shown = dragged ?? value;
+  function preview(next: number | null) {
+    setDragged(next);
+    onPreview?.(next);
+  }
   return (
     <SliderTrack
       {...rest}
       value={shown}
       valueText={describe(shown)}
-      onSlide={(next) => {
-        setDragged(next);
-        onPreview?.(next);
-      }}
+      onSlide={preview}
       onRelease={(next) => {
         onCommit(next);
-        setDragged(null);
+        preview(null);
       }}
     />
   );

@@ -18,8 +18,8 @@ interface SliderBasics {
 export interface SliderProps extends SliderBasics {
   /** Words a value for a screen reader. */
   describe(value: number): string;
-  /** On each move of a drag. */
-  onPreview?(value: number): void;
+  /** On each move of a drag, and with null once it is over. */
+  onPreview?(value: number | null): void;
   /** On release. */
   onCommit(value: number): void;
 }
@@ -27,8 +27,8 @@ export interface SliderProps extends SliderBasics {
 export interface SliderTrackProps extends SliderBasics {
   /** The value in words. */
   valueText: string;
-  /** On each move of a drag. */
-  onSlide(value: number): void;
+  /** On each move of a drag, and with null if it ends where it began. */
+  onSlide(value: number | null): void;
   /** On release. */
   onRelease(value: number): void;
 }

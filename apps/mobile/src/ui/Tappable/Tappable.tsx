@@ -1,15 +1,16 @@
 import { Pressable } from 'react-native';
 
-import { getKeyProps } from './keyProps';
 import { styles } from './Tappable.styles';
 import type { TappableProps } from './Tappable.typings';
+import { getWebProps } from './webProps';
 
 /** Anything that can be pressed: it has a role and a name, and shows the press. */
-export function Tappable({ label, role = 'button', style, disabled, ...rest }: TappableProps) {
+export function Tappable(props: TappableProps) {
+  const { label, role = 'button', style, disabled, ...rest } = props;
   return (
     <Pressable
       {...rest}
-      {...getKeyProps(role, disabled ? undefined : rest.onPress)}
+      {...getWebProps(props)}
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -21,6 +21,8 @@ const CSS = `
 export function SliderTrack(props: SliderTrackProps) {
   const { label, value, valueText, min, max, step = 1, onSlide, onRelease } = props;
   const palette = usePalette();
+  // After the change event, if one is coming.
+  const letGo = () => setTimeout(() => onSlide(null));
   const colors = {
     '--fill': palette.accentWash,
     '--rest': palette.border,
@@ -45,6 +47,8 @@ export function SliderTrack(props: SliderTrackProps) {
         step={step}
         value={value}
         onChange={({ currentTarget }) => onSlide(currentTarget.valueAsNumber)}
+        onPointerUp={letGo}
+        onPointerCancel={letGo}
         // The DOM's own change event marks a release, by any kind of input. React does not pass it on.
         ref={(input) => {
           if (input) input.onchange = () => onRelease(input.valueAsNumber);

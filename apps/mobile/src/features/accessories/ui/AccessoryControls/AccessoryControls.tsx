@@ -1,7 +1,11 @@
 import { hasLowBattery } from '@/domain/accessory/accessoryRules';
+import { METRICS } from '@/domain/comfort/comfortBands';
+import { SensorHistory } from '@/features/history';
 import type { LiveAccessory } from '@/hooks/live/liveAccessories';
 import { useFormat } from '@/hooks/useFormat';
+import { useHomeRooms } from '@/hooks/useHome';
 import { useCommands, useLink } from '@/hooks/useSession';
+import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 import { Banner } from '@/ui/Banner';
 import { Text } from '@/ui/Text';
 
@@ -14,6 +18,9 @@ export function AccessoryControls({ accessory }: { accessory: LiveAccessory }) {
   const { t, reading, percent } = useFormat();
   const commands = useCommands();
   const isLinked = useLink() === 'live';
+  const roomKey = useHomeRooms().byAccessoryId.get(id)?.key;
+  const band = useHomeSettingsStore(({ rooms }) => rooms[roomKey ?? '']?.band);
+  const metric = METRICS.find((candidate) => candidate === kind);
   const isLow = hasLowBattery(state);
 
   return (
@@ -35,6 +42,13 @@ export function AccessoryControls({ accessory }: { accessory: LiveAccessory }) {
           accessory={accessory}
           state={state}
           onChange={(change) => void commands.send(id, change)}
+        />
+      )}
+      {metric && (
+        <SensorHistory
+          accessoryId={id}
+          metric={metric}
+          band={accessory.traits.ambient ? band : null}
         />
       )}
       {kind !== 'battery' && (isLow || state.battery !== undefined) && (

@@ -13,7 +13,8 @@ export const styles = StyleSheet.create({
   },
   swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   swatch: {
-    width: TOUCH_TARGET,
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

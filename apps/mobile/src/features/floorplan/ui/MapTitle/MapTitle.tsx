@@ -1,13 +1,12 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import { useHome } from '@/hooks/useHome';
-import { useSession } from '@/hooks/useSession';
-import { usePalette } from '@/theme';
+import { TYPE } from '@/theme';
 import { Text } from '@/ui/Text';
 
 import { useHomeSentence } from '../../lib/useHomeSentence';
-import { styles } from './MapTitle.styles';
 
 function Sentence() {
   return (
@@ -23,33 +22,24 @@ function Sentence() {
   );
 }
 
-export function MapTitle() {
+/** The home's name, over how it is doing unless another caption is given. */
+export function MapTitle({ caption = <Sentence /> }: { caption?: ReactNode }) {
   const { t } = useFormat();
   const { name } = useHome();
-  const { demo } = useSession();
-  const backgroundColor = usePalette().accentTint;
   return (
-    <View style={styles.block}>
-      <View style={styles.line}>
-        <Text
-          variant="title"
-          role="heading"
-          aria-level={1}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={styles.name}
-        >
-          {name || t('map.home')}
-        </Text>
-        {demo && (
-          <View style={[styles.tag, { backgroundColor }]}>
-            <Text variant="tag" tone="accent">
-              {t('shell.demo')}
-            </Text>
-          </View>
-        )}
+    <View>
+      <Text
+        variant="title"
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {name || t('map.home')}
+      </Text>
+      <View style={{ minHeight: TYPE.caption.lineHeight, justifyContent: 'flex-end' }}>
+        {caption}
       </View>
-      <Sentence />
     </View>
   );
 }

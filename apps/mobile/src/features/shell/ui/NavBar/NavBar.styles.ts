@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   rail: { borderRightWidth: 1 },
   item: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
-  barItem: { flex: 1, minHeight: 60 },
+  barItem: { flexGrow: 1, flexShrink: 1, minHeight: 60 },
   railItem: { height: 72, flexShrink: 1 },
   pill: {
     width: 52,

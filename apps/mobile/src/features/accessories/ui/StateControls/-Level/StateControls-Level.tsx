@@ -8,8 +8,8 @@ import { styles } from '../StateControls.styles';
 
 /** A slider under its name and value. With no value known, it shows none. */
 export function StateControlsLevel(props: Omit<SliderProps, 'value'> & { value?: number }) {
-  const { label, value, min, describe, onCommit } = props;
-  const [dragged, setDragged] = useState<number>();
+  const { label, value, min, describe } = props;
+  const [dragged, setDragged] = useState<number | null>(null);
   const shown = dragged ?? value;
   return (
     <View>
@@ -17,15 +17,7 @@ export function StateControlsLevel(props: Omit<SliderProps, 'value'> & { value?:
         <Text variant="name">{label}</Text>
         {shown !== undefined && <Text tone="muted">{describe(shown)}</Text>}
       </View>
-      <Slider
-        {...props}
-        value={value ?? min}
-        onPreview={setDragged}
-        onCommit={(next) => {
-          onCommit(next);
-          setDragged(undefined);
-        }}
-      />
+      <Slider {...props} value={value ?? min} onPreview={setDragged} />
     </View>
   );
 }

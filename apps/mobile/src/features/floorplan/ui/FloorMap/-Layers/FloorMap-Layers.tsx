@@ -40,7 +40,7 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
     <>
       <FloorMapGround frame={frame} floor={geometry} isTinted={tab === 'environment'} />
       {isEvening &&
-        tab !== 'environment' &&
+        (tab === 'controls' || tab === 'ai') &&
         rooms.map((shape) => {
           const own = placedIn.get(shape.room.id);
           return (

@@ -25,6 +25,7 @@ import { TabTools } from '../../TabTools';
 import { styles } from '../MapScreen.styles';
 
 const TOOLS_HEIGHT = TOUCH_TARGET + SPACE.sm;
+const AI_PEEK = 190;
 const ROOM_PANEL_SHARE = 0.56;
 
 function useHeight() {
@@ -47,7 +48,8 @@ export function MapScreenPhone({ view }: { view: MapView }) {
   const [isRoomRaised, setIsRoomRaised] = useState(false);
   if (!roomKey && isRoomRaised) setIsRoomRaised(false);
 
-  const dock = dockHeight + PANEL_GRIP_HEIGHT;
+  // The AI tab has no line of tools, and shows the top of its list instead.
+  const dock = dockHeight + PANEL_GRIP_HEIGHT + (tab === 'ai' ? AI_PEEK : 0);
   const roomPanel = Math.round(height * ROOM_PANEL_SHARE);
   const isMeasured = height > 0 && topHeight > 0 && dockHeight > 0;
 
@@ -67,7 +69,7 @@ export function MapScreenPhone({ view }: { view: MapView }) {
           <AlertBanner />
           {/* The plan slides under the title once it moves, so the title gives way. */}
           <View style={[styles.title, (view.isMoved || !!roomKey) && styles.faded]}>
-            <MapTitle />
+            <MapTitle caption={tab === 'environment' ? <MapLegend /> : undefined} />
           </View>
         </View>
         {isMeasured && !roomKey && (
@@ -96,7 +98,6 @@ export function MapScreenPhone({ view }: { view: MapView }) {
             <DayRibbon />
             <MapTabs />
             {tab !== 'ai' && <TabTools floor={floor} />}
-            <MapLegend />
           </View>
           {(isDockRaised || tab === 'ai') && <TabPanel floor={floor} />}
         </PullUpPanel>

@@ -2,6 +2,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import type { FloorInView } from '@/hooks/useFloorInView';
 import { useFormat } from '@/hooks/useFormat';
+import { usePalette } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Segmented } from '@/ui/Segmented';
 
@@ -27,6 +28,7 @@ function TurnOffAll({ floor }: { floor: FloorInView }) {
 
 export function TabToolsControls({ floor }: { floor: FloorInView }) {
   const { t } = useFormat();
+  const borderColor = usePalette().border;
   const { offered, types } = useFilterTypes();
   const options = [null, ...offered].map((value) => ({
     value,
@@ -35,7 +37,11 @@ export function TabToolsControls({ floor }: { floor: FloorInView }) {
   }));
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.fill}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={[styles.fill, styles.fenced, { borderColor }]}
+      >
         <Segmented
           label={t('map.filter')}
           options={options}
