@@ -1,11 +1,13 @@
 import type { Scheme } from './palette';
 
 const light = {
-  wall: '#F1E8DC',
-  innerCap: '#FFFBF4',
-  outerCap: '#FFFBF4',
-  slab: '#D3BFA6',
-  wood: '#DDBA92',
+  wall: '#E5D9CA',
+  innerCap: '#FAF5EC',
+  outerCap: '#FAF5EC',
+  slab: '#C9B39A',
+  /** An outdoor room with no reading: never green, which would say comfortable. */
+  paving: '#DDD2C2',
+  wood: '#D9BA96',
   cabinet: '#F6EFE4',
   linen: '#FFFDF8',
   fabric: '#EADFD0',
@@ -33,6 +35,7 @@ const dark: HouseColors = {
   innerCap: '#7D746A',
   outerCap: '#8D8479',
   slab: '#3E3832',
+  paving: '#3A3530',
   wood: '#75604A',
   cabinet: '#665F57',
   linen: '#8A847C',

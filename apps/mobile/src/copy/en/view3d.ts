@@ -5,7 +5,6 @@ export const view3d = {
   reset: 'Reset the view',
   topView: 'View from above',
   arrangement: { stacked: 'Stacked', apart: 'Apart' },
-  trend: { rising: 'rising', falling: 'falling' },
   activity: { heating: 'heating on', cooling: 'cooling on' },
   roomsAt_one: '{{level}}: {{count}} room',
   roomsAt_other: '{{level}}: {{count}} rooms',

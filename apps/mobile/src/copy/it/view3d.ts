@@ -7,7 +7,6 @@ export const view3d: typeof english = {
   reset: 'Ripristina la vista',
   topView: 'Vista dall’alto',
   arrangement: { stacked: 'Uniti', apart: 'Separati' },
-  trend: { rising: 'in aumento', falling: 'in calo' },
   activity: { heating: 'riscaldamento acceso', cooling: 'raffrescamento acceso' },
   roomsAt_one: '{{level}}: {{count}} stanza',
   roomsAt_other: '{{level}}: {{count}} stanze',

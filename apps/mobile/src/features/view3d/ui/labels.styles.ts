@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', maxWidth: 120, borderRadius: RADIUS.field },
   floor: { maxWidth: 150, padding: SPACE.sm, borderRadius: RADIUS.field, borderWidth: 1 },
   disc: { paddingHorizontal: 0 },
-  bare: { borderWidth: 0 },
+  slim: { minHeight: 22, paddingVertical: 0, paddingHorizontal: 6 },
   dashed: { borderStyle: 'dashed' },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   words: { flexShrink: 1 },

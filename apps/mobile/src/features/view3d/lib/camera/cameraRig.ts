@@ -7,7 +7,7 @@ import { createLens, fitPose, type Frame, type Lens, type Pose } from './camera'
 export const TOP_PITCH = Math.PI / 2;
 const LOWEST_PITCH = 0.2;
 const NEAREST_M = 6;
-/** How far out the user can zoom, against the distance that shows the whole house. */
+/** How far out the user can zoom, against the distance that shows the house corner on. */
 const FARTHEST = 1.8;
 const RADIANS_PER_POINT = 0.007;
 const LONGEST_FLING = 1;
@@ -88,7 +88,7 @@ export class CameraRig {
   /** What shows at `about` stays there. */
   zoom(factor: number, about?: Point): void {
     const { goal, goalFrame } = this;
-    const whole = fitPose(this.extent, goal.yaw, goal.pitch, goalFrame).distance;
+    const whole = fitPose(this.extent, Math.PI / 4, Math.PI / 4, goalFrame).distance;
     const farthest = Math.max(whole * FARTHEST, goal.distance);
     const distance = clamp(goal.distance / factor, NEAREST_M, farthest);
     const { centre } = createLens(goal, goalFrame);

@@ -9,18 +9,20 @@ export type View = Pick<Pose, 'yaw' | 'pitch'>;
 export const TOP_VIEW: View = { yaw: 0, pitch: TOP_PITCH };
 
 const PITCHES: Record<Arrangement, number> = { single: 0.84, stacked: 0.4, apart: 0.58 };
-const UPRIGHT_PITCH = 0.96;
 const USUAL_YAW = 0.5;
-const OTHER_YAWS = [0.3, 1.25];
+/** On an upright screen, width is scarce and height is not. */
+const UPRIGHT = { yaw: 0.3, extraPitch: 0.1 };
+const OTHER_YAWS = [0.3, 1.3];
 /** Another side has to show the house this much larger to be worth the turn away from the map's. */
 const WORTH_TURNING = 1.15;
 
 /** A corner view. A long house is turned to lie along the longer side of the screen. */
 export function chooseView(extent: readonly Vec3[], arrangement: Arrangement, frame: Frame): View {
   const isUpright = frame.height - frame.top - frame.bottom > frame.width;
-  const pitch = isUpright && arrangement === 'single' ? UPRIGHT_PITCH : PITCHES[arrangement];
+  const pitch = PITCHES[arrangement] + (isUpright ? UPRIGHT.extraPitch : 0);
+  const usual = isUpright ? UPRIGHT.yaw : USUAL_YAW;
   const getDistance = (yaw: number) => fitPose(extent, yaw, pitch, frame).distance;
   const [other] = [...OTHER_YAWS].sort((p, q) => getDistance(p) - getDistance(q));
-  const isBetter = getDistance(other!) * WORTH_TURNING < getDistance(USUAL_YAW);
-  return { yaw: isBetter ? other! : USUAL_YAW, pitch };
+  const isBetter = getDistance(other!) * WORTH_TURNING < getDistance(usual);
+  return { yaw: isBetter ? other! : usual, pitch };
 }

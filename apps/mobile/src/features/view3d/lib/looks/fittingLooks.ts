@@ -23,7 +23,8 @@ function readLamp({ accessory }: Fitting, { getAccessory, layer }: Scenery) {
 
 export function getLampLook(lamp: Fitting, scenery: Scenery): Look {
   const lit = readLamp(lamp, scenery);
-  if (!lit) return { color: getHouseColors(scenery).unlit, opacity: 0 };
+  if (!lit || scenery.layer === 'security')
+    return { color: getHouseColors(scenery).unlit, opacity: 0 };
   return { color: lit.color, opacity: lit.strength, glow: 1 };
 }
 

@@ -33,7 +33,8 @@ export function paintStorey(
 ): void {
   const states = new Map(guards.map((guard) => [guard.key, readGuard(guard, scenery)]));
   for (const item of storey.geometry.openings) {
-    const slots = storey.openingSlots.get(item.opening.id)!;
+    const slots = storey.openingSlots.get(item.opening.id);
+    if (!slots) continue;
     const { leaf, pane } = getOpeningLooks(item, states.get(item.opening.id) ?? null, scenery);
     stage.setLook(slots.leaf, leaf);
     stage.setLook(slots.pane, pane);

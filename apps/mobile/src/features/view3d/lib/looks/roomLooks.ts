@@ -5,10 +5,12 @@ import type { Look } from '../stage/lookTable';
 import type { GuardState } from './guardLooks';
 import { getHouseColors, type Scenery } from './scenery';
 
-function getComfortLook({ id, kind }: Room, { readings, scheme }: Scenery): Look {
+function getComfortLook({ id, kind }: Room, scenery: Scenery): Look {
+  const { readings, scheme } = scenery;
   const reading = readings[id];
   if (reading) return { color: COMFORT_COLORS[scheme][reading.level] };
-  if (kind !== 'indoor') return { color: PLAN_COLORS[scheme][kind] };
+  if (kind === 'outdoor') return { color: getHouseColors(scenery).paving };
+  if (kind === 'tray') return { color: PLAN_COLORS[scheme].tray };
   return { color: COMFORT_COLORS[scheme].noData, hatch: 1 };
 }
 

@@ -1,27 +1,34 @@
-import { findRoomAt } from '@/domain/geometry/findRoomAt';
-import type { FloorGeometry, OpeningGeometry } from '@/domain/geometry/geometry.typings';
-import { advance, direction, distance, distanceToSegment } from '@/domain/geometry/vector';
-import { dot, midpoint, negate, subtract, turnRight } from '@/domain/geometry/vector';
+import {
+  advance,
+  direction,
+  distance,
+  distanceToSegment,
+  dot,
+  midpoint,
+  negate,
+  subtract,
+  turnRight,
+} from '@/domain/geometry/vector';
 import type { Point } from '@/domain/plan/plan.schema';
 
 import { FINISH } from './mesh.const';
-import type { Brush, Fitting, Vec3 } from './mesh.typings';
+import type { Brush, Fitting, Hole, Vec3 } from './mesh.typings';
 import type { MeshWriter } from './meshWriter';
-import { addBoard, lift, type Rise } from './solids';
+import { addBoard, lift } from './solids';
 
 const AWNING_REACH_M = 1.5;
 /** The share of a cover that still shows when it is drawn back. */
 const GATHERED = 0.14;
 
 /** The opening that each cover hangs at: the nearest of its room that has none of its kind yet. */
-export function hangCovers(floor: FloorGeometry, covers: readonly Fitting[]) {
+export function hangCovers(holes: readonly Hole[], covers: readonly Fitting[]) {
   const taken = new Set<string>();
   return covers.flatMap((cover) => {
     const { kind } = cover.accessory;
-    const roomId = cover.roomId ?? findRoomAt(floor, cover)?.room.id ?? '';
-    const getCost = ({ a, b, opening }: OpeningGeometry) =>
+    const roomId = cover.roomId ?? '';
+    const getCost = ({ a, b, opening }: Hole) =>
       distanceToSegment(cover, a, b) + (opening.kind === 'window' ? 0 : 2);
-    const [at] = floor.openings
+    const [at] = holes
       .filter(({ opening, outward, roomIds }) => {
         const fits = opening.kind === 'window' || (opening.kind === 'door' && outward !== null);
         return fits && roomIds.includes(roomId) && !taken.has(kind + opening.id);
@@ -33,7 +40,7 @@ export function hangCovers(floor: FloorGeometry, covers: readonly Fitting[]) {
   });
 }
 
-function addAwning(writer: MeshWriter, at: OpeningGeometry, out: Point, top: number, slot: number) {
+function addAwning(writer: MeshWriter, at: Hole, out: Point, top: number, slot: number) {
   const isLeftToRight = dot(out, turnRight(direction(at.a, at.b))) > 0;
   const [left, right] = isLeftToRight ? [at.a, at.b] : [at.b, at.a];
   const edge = (end: Point, reach: number, y: number) =>
@@ -46,7 +53,7 @@ function addAwning(writer: MeshWriter, at: OpeningGeometry, out: Point, top: num
     {
       slot,
       finish: FINISH.folds,
-      wall: { outward: at.outward },
+      wall: at.wall,
       base: hem - 0.3,
       move: { kind: 'slide', getShift: ([, y]) => (y < top ? shift : [0, 0, 0]) },
     },
@@ -54,12 +61,8 @@ function addAwning(writer: MeshWriter, at: OpeningGeometry, out: Point, top: num
 }
 
 /** A blind or curtains, drawn shut, or an awning, rolled in. Travel opens each of them. */
-export function addCover(
-  writer: MeshWriter,
-  cover: Fitting,
-  at: OpeningGeometry,
-  [sill, head]: Rise,
-): void {
+export function addCover(writer: MeshWriter, cover: Fitting, at: Hole): void {
+  const [sill, head] = at.rise;
   const along = direction(at.a, at.b);
   const right = turnRight(along);
   const coverSide = dot(subtract(cover, at.a), right) > 0 ? right : negate(right);
@@ -76,7 +79,7 @@ export function addCover(
   const top = head + 0.08;
   const brush: Brush = {
     slot: cover.slot,
-    wall: { outward: at.outward },
+    wall: at.wall,
     base: Math.max(sill, 0.5),
   };
   if (isBlind) {

@@ -50,6 +50,6 @@ export function addFitting(writers: Writers, fitting: Fitting): void {
     addMark(writers.sheer, lift(fitting, MARK_HEIGHT_M), radius, rings, 'flat');
   }
   if (role === 'thermostat') {
-    addMark(writers.sheer, lift(fitting, 0.85), 0.45, { slot, finish: FINISH.waves }, 'upright');
+    addMark(writers.sheer, lift(fitting, 0.8), 0.38, { slot, finish: FINISH.waves }, 'upright');
   }
 }

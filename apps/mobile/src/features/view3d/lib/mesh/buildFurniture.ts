@@ -4,7 +4,7 @@ import { makePen, type Patch, type Pen } from './furniturePen';
 import type { Paint } from './mesh.const';
 import type { MeshWriter } from './meshWriter';
 
-type Build = (pen: Pen, width: number, depth: number, storeyHeight: number) => void;
+type Build = (pen: Pen, width: number, depth: number) => void;
 
 /** A narrower table is a side table: low, and with no chairs. */
 const DINING_TABLE_M = 0.7;
@@ -122,15 +122,13 @@ const buildBath: Build = (pen, width, depth) => {
   pen('water', [rim, rim, width - 2 * rim, depth - 2 * rim], [0, 0.42]);
 };
 
-/** Open treads, which leave the room behind them in view. */
-const buildStairs: Build = (pen, width, depth, storeyHeight) => {
+/** Half as steep as in life, like the walls that have dropped around it. */
+const buildStairs: Build = (pen, width, depth) => {
   const treads = divide(depth, TREAD_M);
-  const riser = storeyHeight / (treads.length + 1);
   treads.forEach(([y, size], index) => {
-    const height = (treads.length - index) * riser;
-    pen('wood', [0, y, width, size], [height - 0.06, height]);
-    const under = Math.max(0, height - riser - 0.16);
-    pen('cabinet', [width / 2 - 0.08, y, 0.16, size], [under, height - 0.06]);
+    const height = (1.3 * (treads.length - index)) / treads.length;
+    pen('cabinet', [0.01, y, width - 0.02, size], [0, height - 0.03]);
+    pen('wood', [0, y + 0.03, width, size - 0.02], [height - 0.03, height]);
   });
 };
 
@@ -158,11 +156,7 @@ const BUILDS: Record<Furniture['kind'], Build> = {
 };
 
 /** Stairs on the top floor of several lead nowhere, so they are drawn as the well. */
-export function addFurniture(
-  writer: MeshWriter,
-  item: Furniture,
-  { height, isTop }: { height: number; isTop: boolean },
-): void {
+export function addFurniture(writer: MeshWriter, item: Furniture, isTop: boolean): void {
   const build = item.kind === 'stairs' && isTop ? buildStairwell : BUILDS[item.kind];
-  build(makePen(writer, item), item.width, item.depth, height);
+  build(makePen(writer, item), item.width, item.depth);
 }

@@ -1,7 +1,7 @@
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
 import { deriveFloor } from '@/domain/geometry/deriveFloor';
 import { deriveWallPieces } from '@/domain/geometry/deriveWallPieces';
-import type { FloorGeometry, OpeningGeometry } from '@/domain/geometry/geometry.typings';
+import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
 import { groupBy } from '@/domain/plan/groupBy';
 import { DEFAULT_ROOM_HEIGHT_M, type Floor, type Floorplan } from '@/domain/plan/plan.schema';
 
@@ -9,7 +9,7 @@ import { addCover, hangCovers } from './buildCovers';
 import { addFitting, getFittingRole } from './buildFittings';
 import { addFurniture } from './buildFurniture';
 import { addOpening } from './buildOpenings';
-import { addRailings, addRoomFloor, addSlab, addWalls, getOpeningRise } from './buildShell';
+import { addRailings, addRoomFloor, addSlab, addWalls, listHoles } from './buildShell';
 import { createLightGrid } from './lightGrid';
 import { PAINT } from './mesh.const';
 import type { Fitting, House, OpeningSlots, Storey } from './mesh.typings';
@@ -28,24 +28,22 @@ function buildStorey({ floor, geometry, fittings, isTop, takeSlot }: StoreyParts
   const writers = { solid: new MeshWriter(), sheer: new MeshWriter() };
   const pieces = deriveWallPieces(geometry);
   const height = pieces.reduce((most, p) => Math.max(most, p.heightM), 0) || DEFAULT_ROOM_HEIGHT_M;
-  const wallHeights = new Map(pieces.map(({ openingId, heightM }) => [openingId, heightM]));
-  const getRise = ({ opening }: OpeningGeometry) =>
-    getOpeningRise(opening.kind, wallHeights.get(opening.id) ?? height);
+  const holes = listHoles(geometry);
 
   // From the top down, so that the depth test spares most of the hidden surfaces.
   addWalls(writers.solid, geometry);
   const openingSlots = new Map<string, OpeningSlots>();
-  for (const item of geometry.openings) {
+  for (const item of holes) {
     const slots = { leaf: takeSlot(), pane: takeSlot() };
     openingSlots.set(item.opening.id, slots);
-    addOpening(writers, item, getRise(item), slots);
+    addOpening(writers, item, slots);
   }
   const covers = fittings.filter(({ accessory }) => getFittingRole(accessory) === 'cover');
-  for (const { cover, at } of hangCovers(geometry, covers)) {
-    addCover(writers.solid, cover, at, getRise(at));
+  for (const { cover, at } of hangCovers(holes, covers)) {
+    addCover(writers.solid, cover, at);
   }
   for (const fitting of fittings) addFitting(writers, fitting);
-  for (const item of geometry.furniture) addFurniture(writers.solid, item, { height, isTop });
+  for (const item of geometry.furniture) addFurniture(writers.solid, item, isTop);
   if (floor.level > 0) addRailings(writers, geometry);
   const roomSlots = new Map(geometry.rooms.map(({ room }) => [room.id, takeSlot()]));
   for (const item of geometry.rooms) {

@@ -1,11 +1,11 @@
-import type { OpeningGeometry, Segment } from '@/domain/geometry/geometry.typings';
+import type { Segment } from '@/domain/geometry/geometry.typings';
 import { advance, direction, distance, dot, turnRight } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/plan/plan.schema';
 
 import { FINISH } from './mesh.const';
-import type { Brush, Move, OpeningSlots } from './mesh.typings';
+import type { Brush, Hole, Move, OpeningSlots, Rise } from './mesh.typings';
 import type { MeshWriter, Writers } from './meshWriter';
-import { addBoard, type Rise } from './solids';
+import { addBoard } from './solids';
 
 const FRAME_M = 0.05;
 const SASH_M = 0.045;
@@ -52,17 +52,13 @@ function addFrame(
 }
 
 /** The frame of a door or window, and the leaves that its slots swing or lift. */
-export function addOpening(
-  { solid, sheer }: Writers,
-  geometry: OpeningGeometry,
-  [sill, head]: Rise,
-  slots: OpeningSlots,
-): void {
-  const { opening, outward, thickness } = geometry;
+export function addOpening({ solid, sheer }: Writers, hole: Hole, slots: OpeningSlots): void {
+  const { opening, outward, thickness, wall } = hole;
+  const [sill, head] = hole.rise;
   if (opening.kind === 'passage') return;
-  const brush = { slot: slots.leaf, wall: { outward } };
+  const brush = { slot: slots.leaf, wall };
   const depth = opening.kind === 'window' ? 0.1 : Math.min(thickness + 0.03, 0.3);
-  const gap = addFrame(solid, geometry, [sill, head], { bar: FRAME_M, depth }, brush);
+  const gap = addFrame(solid, hole, hole.rise, { bar: FRAME_M, depth }, brush);
   const top = head - FRAME_M;
 
   if (opening.kind === 'garage') {

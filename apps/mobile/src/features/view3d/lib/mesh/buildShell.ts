@@ -7,8 +7,9 @@ import type { Opening, Room } from '@/domain/plan/plan.schema';
 import { guessRoomUse } from '@/domain/plan/roomName';
 
 import { FINISH, PAINT, SCREED_M, SLAB_M } from './mesh.const';
+import type { Hole, Rise, WallSide } from './mesh.typings';
 import type { MeshWriter, Writers } from './meshWriter';
-import { addBoard, addPrism, addSides, addSurface, type Rise } from './solids';
+import { addBoard, addPrism, addSides, addSurface } from './solids';
 
 const OPENING_RISES: Record<Opening['kind'], Rise> = {
   door: [0, 2.05],
@@ -20,7 +21,7 @@ const LEAST_LINTEL_M = 0.15;
 const RAILING_M = 0.9;
 
 /** The hole that an opening makes. Under a low ceiling it shrinks, and keeps some wall above it. */
-export function getOpeningRise(kind: Opening['kind'], wallHeight: number): Rise {
+function getOpeningRise(kind: Opening['kind'], wallHeight: number): Rise {
   const [sill, head] = OPENING_RISES[kind];
   const scale = Math.min(1, Math.max(wallHeight - LEAST_LINTEL_M, wallHeight / 2) / head);
   return [sill * scale, head * scale];
@@ -56,10 +57,29 @@ function listRises({ heightM }: WallPiece, kind: Opening['kind'] | undefined): R
   return sill > 0 ? [[-SCREED_M, sill], lintel] : [lintel];
 }
 
+function getWallSide(floor: FloorGeometry, { outline, outward }: WallPiece): WallSide {
+  if (!outward) return { outward, isScreen: false };
+  const isScreen = edgesOf(outline).some(({ a, b }) => {
+    const beyond = findRoomAt(floor, advance(midpoint(a, b), outward, 0.6));
+    return beyond?.room.kind === 'outdoor';
+  });
+  return { outward, isScreen };
+}
+
+export function listHoles(floor: FloorGeometry): Hole[] {
+  const pieces = new Map(deriveWallPieces(floor).map((piece) => [piece.openingId, piece]));
+  return floor.openings.flatMap((item) => {
+    const piece = pieces.get(item.opening.id);
+    if (!piece) return [];
+    const rise = getOpeningRise(item.opening.kind, piece.heightM);
+    return { ...item, rise, wall: getWallSide(floor, piece) };
+  });
+}
+
 export function addWalls(writer: MeshWriter, floor: FloorGeometry): void {
   const kinds = new Map(floor.openings.map(({ opening }) => [opening.id, opening.kind]));
   for (const piece of deriveWallPieces(floor)) {
-    const wall = { outward: piece.outward };
+    const wall = getWallSide(floor, piece);
     const cap = { slot: wall.outward ? PAINT.outerCap : PAINT.innerCap, finish: FINISH.cap, wall };
     for (const rise of listRises(piece, kinds.get(piece.openingId ?? ''))) {
       addPrism(

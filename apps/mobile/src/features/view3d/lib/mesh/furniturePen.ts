@@ -1,8 +1,9 @@
 import type { Furniture, Point } from '@/domain/plan/plan.schema';
 
 import { PAINT, type Paint } from './mesh.const';
+import type { Rise } from './mesh.typings';
 import type { MeshWriter } from './meshWriter';
-import { addLid, addSides, type Rise } from './solids';
+import { addLid, addSides } from './solids';
 
 /** From the piece's back left corner, before it is turned. */
 export type Patch = readonly [x: number, y: number, width: number, depth: number];

@@ -11,7 +11,8 @@ export const VERTEX_LAYOUT = [
 
 export const VERTEX_SIZE = 16;
 
-export const CUT = { never: 0, inner: 1, outer: 2 } as const;
+/** How a part drops with its wall. A `screen` is an outer wall that would hide a balcony. */
+export const CUT = { never: 0, inner: 1, outer: 2, screen: 3 } as const;
 export const MOVE = { still: 0, swing: 1, slide: 2, sprite: 3 } as const;
 
 /** What the fragment shader draws on a surface. */

@@ -1,9 +1,12 @@
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
-import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
+import type { FloorGeometry, OpeningGeometry } from '@/domain/geometry/geometry.typings';
 import type { Floor, Point } from '@/domain/plan/plan.schema';
 
 /** Metres: the plan's x, the height, and the plan's y. */
 export type Vec3 = readonly [x: number, y: number, z: number];
+
+/** From the underside to the top, in metres. */
+export type Rise = readonly [bottom: number, top: number];
 
 /** Interleaved vertices, laid out as `VERTEX_LAYOUT` says, and their triangles. */
 export interface MeshData {
@@ -20,14 +23,29 @@ export type Move =
   /** It faces the camera, and its normal holds the corner. */
   | { kind: 'sprite'; radius: number };
 
+export interface WallSide {
+  /** The way out of the building, or null indoors. */
+  outward: Point | null;
+  /** An outdoor room lies against it, so it never stands higher than the inner walls. */
+  isScreen: boolean;
+}
+
+/** A door or window in the wall that holds it. */
+export interface Hole extends OpeningGeometry {
+  /** From its sill to its head. */
+  rise: Rise;
+  /** It drops with that wall. */
+  wall: WallSide;
+}
+
 /** Everything about a part but its shape. */
 export interface Brush {
   /** The entry of the look table that colours and moves it. */
   slot: number;
   /** One of `FINISH`. Plain unless given. */
   finish?: number;
-  /** Set for a part that drops with a wall: the way out of the building, or null indoors. */
-  wall?: { outward: Point | null };
+  /** Set for a part that drops with a wall. */
+  wall?: WallSide;
   /** It vanishes once its wall is lower than this. Its own underside unless given. */
   base?: number;
   /** Still unless given. */

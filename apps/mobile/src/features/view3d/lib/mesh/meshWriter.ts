@@ -12,6 +12,7 @@ function encodeMove(move: Move | undefined, vertex: Vec3): readonly number[] {
 
 function getCut({ wall }: Brush): number {
   if (!wall) return CUT.never;
+  if (wall.isScreen) return CUT.screen;
   return wall.outward ? CUT.outer : CUT.inner;
 }
 

@@ -5,11 +5,8 @@ import { bandAround } from '@/domain/geometry/polygon';
 import { cross, subtract } from '@/domain/geometry/vector';
 import type { Point } from '@/domain/plan/plan.schema';
 
-import type { Brush, Vec3 } from './mesh.typings';
+import type { Brush, Rise, Vec3 } from './mesh.typings';
 import type { MeshWriter } from './meshWriter';
-
-/** From the underside to the top, in metres. */
-export type Rise = readonly [bottom: number, top: number];
 
 const UP: Vec3 = [0, 1, 0];
 const CORNERS = [

@@ -70,15 +70,15 @@ export const SOLID_FRAGMENT = /* glsl */ `
     vec3 base = vPaint.rgb;
     float diagonal = (vPosition.x + vPosition.y + vPosition.z) / 0.36;
     float stripe = lines(diagonal, 0.12, pixel / 0.36);
-    base = mix(base * getGrain(n, pixel), mix(base, vec3(0.5), 0.2 * stripe), vState.z);
+    base = mix(base * getGrain(n, pixel), mix(base, vec3(0.5), 0.16 * stripe), vState.z);
 
     vec4 cell = readGrid(vPosition.xz + n.xz * 0.16);
     float low = exp(-max(vPosition.y, 0.0) * (n.y > 0.5 ? 12.0 : 1.6));
-    float open = 1.0 - (1.0 - cell.a) * low * 0.42;
+    float open = 1.0 - (1.0 - cell.a) * low * 0.46;
     // A fill light from the camera's left tells the faces of a corner apart, also at night.
-    float form = 0.91 + 0.09 * n.y + 0.075 * dot(n.xz, vec2(-towardsEye.z, towardsEye.x));
+    float form = 0.91 + 0.09 * n.y + 0.09 * dot(n.xz, vec2(-towardsEye.z, towardsEye.x));
     float facing = smoothstep(0.0, 0.3, dot(n, sun));
-    float direct = facing > 0.0 ? facing * readSun(vInSunMap, 1.1) : 0.0;
+    float direct = facing > 0.0 ? facing * readSun(vInSunMap, 1.0) : 0.0;
     vec3 color = base * (ambient * form + sunlight * direct) * open;
 
     if (vFinish != ${FINISH.cap}) {
@@ -86,7 +86,8 @@ export const SOLID_FRAGMENT = /* glsl */ `
       float isFloor = step(0.5, n.y) * step(vPosition.y, 0.01);
       float height = 1.0 - 0.5 * smoothstep(1.2, 3.0, vPosition.y);
       vec3 lamps = cell.rgb * lamplight * height * open;
-      vec3 onFloor = base * max(lamps.r, max(lamps.g, lamps.b)) * 1.05 + lamps * 0.2;
+      float level = max(lamps.r, max(lamps.g, lamps.b));
+      vec3 onFloor = base * level * 0.7 + lamps * (0.1 + 0.62 * level);
       color += mix(lamps * (base * 0.9 + 0.36), onFloor, isFloor);
     }
     gl_FragColor = vec4(mix(color, base * (0.08 + form), vState.y), 1.0);
@@ -136,8 +137,8 @@ export const GROUND_FRAGMENT = /* glsl */ `
   varying vec2 vPlace;
 
   void main() {
-    float fade = 1.0 - smoothstep(0.35, 1.0, length(vCorner));
-    float shadow = (1.0 - readSun(vInSunMap, 2.0)) * min(sunlight.r, 0.24) * 0.55 * fade;
+    float fade = 1.0 - smoothstep(0.25, 1.0, length(vCorner));
+    float shadow = (1.0 - readSun(vInSunMap, 2.0)) * min(sunlight.r, 0.24) * 0.5 * fade;
     float dark = shadow + (1.0 - readGrid(vPlace).a) * 0.4;
     gl_FragColor = vec4(vec3(0.12, 0.09, 0.1), 1.0) * dark;
   }

@@ -11,12 +11,13 @@ import { GROUND_VERTEX, SKY_VERTEX } from './vertexShaders';
 
 const LIGHTING = ['sun', 'sunlight', 'ambient', 'lamplight', 'skyTop', 'skyBottom'] as const;
 /** How far the house's shadow shows on the ground, against the radius of the house. */
-const GROUND_REACH = 2;
+const GROUND_REACH = 1.7;
+/** What open windows and awnings add to the house. */
+const OVERHANG_M = 0.7;
 
 function encloseInSphere(points: readonly Vec3[], sphere: THREE.Sphere): void {
   sphere.setFromPoints(points.map((point) => new THREE.Vector3(...point)));
-  // For open windows and awnings.
-  sphere.radius += 1;
+  sphere.radius += OVERHANG_M;
 }
 
 /** Draws a stage with three. It holds nothing but GPU objects, so a new context makes a new one. */
@@ -82,7 +83,14 @@ export function createHouseScene(stage: Stage) {
     const { center, radius } = sphere;
     sun.target.position.copy(center);
     sun.position.fromArray(direction).multiplyScalar(radius).add(center);
-    const box = { left: -radius, right: radius, top: radius, bottom: -radius };
+    // Under a low sun the house is a thin strip, and a box that hugs it keeps shadows sharp.
+    const [x, y, z] = direction;
+    const run = Math.hypot(x, z) || 1;
+    const top = stage.extent.reduce((most, point) => {
+      const along = ((point[0] - center.x) * x + (point[2] - center.z) * z) / run;
+      return Math.max(most, Math.abs((point[1] - center.y) * run - along * y) + OVERHANG_M);
+    }, 0);
+    const box = { left: -radius, right: radius, top, bottom: -top };
     Object.assign(sun.shadow.camera, box, { near: 0, far: (1 + GROUND_REACH) * radius });
     sun.shadow.camera.updateProjectionMatrix();
     // The shaders need a shadow map to exist, even at night when they do not read it.

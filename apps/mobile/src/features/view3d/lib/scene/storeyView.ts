@@ -58,6 +58,9 @@ export function createStoreyView({ solid, sheer, grid, height }: Storey, shared:
       vertexShader: HOUSE_VERTEX,
       fragmentShader: SOLID_FRAGMENT,
       shadowSide: THREE.DoubleSide,
+      // The ends of two wall pieces meet inside the wall, and would show through it as a seam.
+      polygonOffset: true,
+      polygonOffsetFactor: 0.5,
     }),
   );
   const glass = new THREE.Mesh(

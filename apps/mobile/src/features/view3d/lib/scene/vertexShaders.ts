@@ -19,7 +19,8 @@ const PLACE = /* glsl */ `
     if (int(tag.w) == ${CUT.inner}) return innerHeight;
     // From overhead every wall would lean over something, so all of them drop.
     float facing = dot(outward, towardsEye.xz) + smoothstep(0.96, 0.99, towardsEye.y);
-    return mix(storeyHeight, ${OUTER_WALL_LOW_M}, smoothstep(-0.06, 0.06, facing));
+    float full = int(tag.w) == ${CUT.screen} ? innerHeight : storeyHeight;
+    return mix(full, ${OUTER_WALL_LOW_M}, smoothstep(-0.06, 0.06, facing));
   }
 
   Placed place() {

@@ -33,9 +33,11 @@ export interface Outdoors {
 
 /** For a home whose place on earth is not known: a lamp over the model, whatever the hour. */
 const STUDIO_SUN: SunPosition = { altitude: 50, azimuth: 215 };
-const LOW_SUN: Rgb = [0.36, 0.22, 0.07];
-const HIGH_SUN: Rgb = [0.23, 0.21, 0.16];
-const DAY_AMBIENT: Rgb = [0.84, 0.84, 0.87];
+const LOW_SUN: Rgb = [0.2, 0.12, 0.02];
+const HIGH_SUN: Rgb = [0.17, 0.16, 0.12];
+/** Under a low sun most of the house is in shade, so the shade is lighter and warmer. */
+const LOW_AMBIENT: Rgb = [0.96, 0.92, 0.89];
+const HIGH_AMBIENT: Rgb = [0.87, 0.86, 0.87];
 const NIGHT_AMBIENT: Rgb = [0.92, 0.95, 1.06];
 
 const mix = (from: Rgb, to: Rgb, share: number, gain = 1): Rgb => {
@@ -49,13 +51,14 @@ export function getLighting({ sun, daylight, northDeg, scheme }: Outdoors): Ligh
   const rise = (altitude * Math.PI) / 180;
   const [skyTop, skyBottom] = getSkyColors(scheme, daylight, GLOW_DAYLIGHT).map(toRgb);
   const isNight = daylight < GLOW_DAYLIGHT;
-  const strength = clamp(altitude / 4, 0, 1) * (scheme === 'dark' ? 1.9 : 1);
+  const climb = clamp(altitude / 22, 0, 1);
+  const strength = clamp(altitude / 4, 0, 1) * (scheme === 'dark' ? 2.4 : 1);
   return {
     sun: [Math.sin(bearing) * Math.cos(rise), Math.sin(rise), -Math.cos(bearing) * Math.cos(rise)],
-    sunlight: mix(LOW_SUN, HIGH_SUN, clamp(altitude / 20, 0, 1), strength),
+    sunlight: mix(LOW_SUN, HIGH_SUN, climb, strength),
     // The dark scheme's colours are dim already.
-    ambient: isNight || scheme === 'dark' ? NIGHT_AMBIENT : DAY_AMBIENT,
-    lamplight: isNight ? 1 : 0.16 - 0.12 * daylight,
+    ambient: isNight || scheme === 'dark' ? NIGHT_AMBIENT : mix(LOW_AMBIENT, HIGH_AMBIENT, climb),
+    lamplight: isNight ? 1 : 0.16 - 0.135 * daylight,
     skyTop: skyTop!,
     skyBottom: skyBottom!,
   };

@@ -22,7 +22,7 @@ export interface Shelf {
 }
 
 /** The air between floors that are pulled apart, against the size of the floor. */
-const GAP_SHARE = 0.42;
+const GAP_SHARE = 0.5;
 
 export function arrangeShelves(
   storeys: readonly Storey[],

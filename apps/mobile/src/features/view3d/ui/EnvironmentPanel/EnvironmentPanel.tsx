@@ -4,32 +4,32 @@ import { ASPECTS } from '@/domain/comfort/comfortBands';
 import { describeBand } from '@/hooks/format/describeBand';
 import { useFormat } from '@/hooks/useFormat';
 import { useMapStore } from '@/store/mapStore';
-import { SPACE } from '@/theme';
+import { Chip } from '@/ui/Chip';
 import { Legend } from '@/ui/Legend';
-import { Segmented } from '@/ui/Segmented';
 
 import { EnvironmentPanelReplay } from './-Replay';
+import { styles } from './EnvironmentPanel.styles';
 
 export function EnvironmentPanel() {
   const format = useFormat();
-  const aspect = useMapStore((state) => state.aspect);
-  const options = ASPECTS.map((value) => ({
-    value,
-    label: format.t(`comfort.aspect.${value}`),
-    testID: `view3d-aspect-${value}`,
-  }));
+  const chosen = useMapStore((state) => state.aspect);
   return (
-    <View style={{ gap: SPACE.ms }}>
-      <Segmented
-        label={format.t('map.tintBy')}
-        options={options}
-        value={aspect}
-        onChange={(chosen) => void useMapStore.save({ aspect: chosen })}
-      />
-      <View>
-        <Legend aspect={aspect} band={describeBand(aspect, format)} />
-        <EnvironmentPanelReplay />
+    <View>
+      <View role="radiogroup" aria-label={format.t('map.tintBy')} style={styles.aspects}>
+        {ASPECTS.map((aspect) => (
+          <Chip
+            key={aspect}
+            testID={`view3d-aspect-${aspect}`}
+            role="radio"
+            label={format.t(`comfort.aspect.${aspect}`)}
+            isSelected={aspect === chosen}
+            onPress={() => void useMapStore.save({ aspect })}
+            style={styles.aspect}
+          />
+        ))}
       </View>
+      <Legend aspect={chosen} band={describeBand(chosen, format)} />
+      <EnvironmentPanelReplay />
     </View>
   );
 }

@@ -62,6 +62,7 @@ export const GuardLabel = memo(function GuardLabel({ guard, signals, isRoomy }: 
   const isCalm = status === 'quiet' || status === 'secure';
   const hasWords =
     isSought || !isCalm || (isRoomy && (status === 'secure' || first.type === 'alarm'));
+  const icon = status === 'motion' ? 'motion-sensor' : getAccessoryLook(telling, palette).icon;
   const look = {
     backgroundColor: status === 'alert' ? palette.dangerTint : palette.surface,
     borderColor: isCalm ? palette.border : palette[tone],
@@ -76,7 +77,7 @@ export const GuardLabel = memo(function GuardLabel({ guard, signals, isRoomy }: 
       onPress={() => commands.tap(members.at(-1)!.id)}
       style={[styles.pill, look, !hasWords && styles.disc, status === 'silent' && styles.dashed]}
     >
-      <Icon name={getAccessoryLook(telling, palette).icon} size={16} tone={tone} />
+      <Icon name={icon} size={16} tone={tone} />
       {hasWords && (
         <View style={styles.words}>
           <Text variant="axis" tone="muted" numberOfLines={1}>

@@ -29,6 +29,9 @@ interface HouseLayersProps {
 /** With more rooms than this over several floors, each floor's own label speaks for them. */
 const MOST_LABELLED_ROOMS = 40;
 
+/** With more rooms in view, names would crowd the readings out. */
+const MOST_NAMED_ROOMS = { narrow: 10, wide: 24 };
+
 const knowNothing = () => undefined;
 
 /** Paints the layer in front onto the house, and labels it. */
@@ -39,7 +42,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
   const { placements } = usePlan();
   const { hasRail } = useLayout();
   const scheme = useScheme();
-  const readings = useReadings(storeys);
+  const readings = useReadings(storeys, replayAt);
   const signals = useSignals();
   const getAccessory = replayAt === null ? live.get : knowNothing;
   const scenery: Scenery = useMemo(
@@ -51,6 +54,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
   const isAlone = storeys.length === 1;
   const rooms = storeys.flatMap(({ geometry }) => geometry.rooms);
   const isLabelled = isAlone || rooms.length <= MOST_LABELLED_ROOMS;
+  const isTerse = roomKey === null && rooms.length > MOST_NAMED_ROOMS[hasRail ? 'wide' : 'narrow'];
   const levels = new Set(storeys.map(({ floor }) => floor.level));
   const openId = byKey.get(roomKey ?? '')?.drawn?.id;
   const tense = replayAt === null ? 'now' : 'past';
@@ -80,7 +84,14 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
           if (!room || geometry.shapes.length === 0 || id === openId) return null;
           const shows = layer === 'security' ? 'name' : tense;
           return (
-            <RoomLabel key={id} {...readings[id]} room={room} geometry={geometry} shows={shows} />
+            <RoomLabel
+              key={id}
+              {...readings[id]}
+              room={room}
+              geometry={geometry}
+              shows={shows}
+              isTerse={isTerse}
+            />
           );
         })}
       {layer === 'environment' &&

@@ -84,6 +84,7 @@ export function HouseView() {
           )}
         </WhileInFront>
         <View
+          testID="view3d-header"
           onLayout={measureHeader}
           style={[
             styles.header,

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACE } from '@/theme';
+/** How far the target reaches past what shows, which gives the slimmest label 44 points. */
+const REACH = 11;
 
 export const styles = StyleSheet.create({
-  // The target reaches past what shows, which starts at the holder's origin.
-  holder: { position: 'absolute', left: -SPACE.sm, top: -SPACE.sm, opacity: 0 },
-  target: { padding: SPACE.sm },
+  // What shows starts at the holder's origin.
+  holder: { position: 'absolute', left: -REACH, top: -REACH, opacity: 0 },
+  target: { padding: REACH },
 });

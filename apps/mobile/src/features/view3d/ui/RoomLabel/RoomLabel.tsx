@@ -5,6 +5,7 @@ import type { Accessory, Metric } from '@/domain/accessory/accessory.typings';
 import { isAtEase } from '@/domain/comfort/comfortBands';
 import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
 import type { HomeRoom } from '@/domain/rooms/homeRooms';
+import { TREND_ICONS } from '@/features/history';
 import { useAccessories } from '@/hooks/useAccessory';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout, usePalette } from '@/theme';
@@ -24,9 +25,10 @@ interface RoomLabelProps extends Partial<ShownReading> {
   geometry: RoomGeometry;
   /** `name` leaves the reading out. In the `past`, what is heating now is left out. */
   shows: 'name' | 'now' | 'past';
+  /** Space is short, so a reading stands without the room's name. */
+  isTerse: boolean;
 }
 
-const TREND_ICONS = { rising: 'arrow-top-right', falling: 'arrow-bottom-right' } as const;
 /** These are bare numbers without their unit. */
 const NEEDS_UNIT: readonly Metric[] = ['aqi', 'co2', 'pm25'];
 
@@ -36,7 +38,7 @@ const findActivity = (thermostats: Accessory[]) =>
   );
 
 export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
-  const { room, geometry, shows, metric, value, level, trend } = props;
+  const { room, geometry, shows, isTerse, metric, value, level, trend } = props;
   const { t, reading, shortReading } = useFormat();
   const palette = usePalette();
   const { hasRail } = useLayout();
@@ -48,11 +50,13 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
   const activity = shows === 'now' ? running : undefined;
 
   const isKnown = metric !== undefined && value !== undefined;
-  const isNameOnly = shows === 'name' || (!isKnown && geometry.room.kind !== 'indoor');
+  const isSpoken = shows !== 'name' && (isKnown || geometry.room.kind === 'indoor');
+  // Where space is short, the hatched floor is left to say that there is no data.
+  const isNameOnly = !isSpoken || (isTerse && !isKnown);
   const spoken = [
     isKnown ? reading(metric, value) : t('common.noData'),
     level && t(`comfort.level.${level}`),
-    trend && t(`view3d.trend.${trend}`),
+    trend && t(`chart.trend.${trend}`),
     activity && t(`view3d.activity.${activity}`),
   ];
   const knownRank = level && !isAtEase(level) ? RANK.uneasyRoom : RANK.room;
@@ -61,26 +65,33 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
   return (
     <PinnedLabel
       testID={`label-room-${room.key}`}
-      label={[room.name, ...(isNameOnly ? [] : spoken)].filter(Boolean).join(', ')}
-      pin={{ ...geometry.centre, level: geometry.room.floorLevel, height: 0.5, sits: 'on' }}
-      rank={isKnown && !isNameOnly ? knownRank : RANK.name}
+      label={[room.name, ...(isSpoken ? spoken : [])].filter(Boolean).join(', ')}
+      pin={{ ...geometry.centre, level: geometry.room.floorLevel, height: 0.2, sits: 'on' }}
+      rank={(isKnown && !isNameOnly ? knownRank : RANK.name) - 1 / (2 + geometry.area)}
       onPress={() => openRoom(room)}
-      style={[styles.pill, shows === 'name' ? styles.bare : look, !hasRail && styles.stacked]}
+      style={[
+        styles.pill,
+        look,
+        !hasRail && styles.stacked,
+        (isTerse || isNameOnly) && styles.slim,
+      ]}
     >
-      <Text
-        variant={hasRail ? 'caption' : 'axis'}
-        tone={shows === 'name' || hasRail ? 'text' : 'muted'}
-        numberOfLines={1}
-        style={styles.words}
-      >
-        {room.name}
-      </Text>
+      {(isNameOnly || !isTerse) && (
+        <Text
+          variant={hasRail && shows !== 'name' ? 'caption' : 'axis'}
+          tone={hasRail && !isNameOnly ? 'text' : 'muted'}
+          numberOfLines={1}
+          style={styles.words}
+        >
+          {room.name}
+        </Text>
+      )}
       {!isNameOnly && (
         <View style={styles.line}>
           {activity === 'heating' && <Icon name="fire" size={14} tone="accent" />}
           {activity === 'cooling' && <Icon name="snowflake" size={14} tone="cool" />}
           {isKnown ? (
-            <Text variant="label" style={styles.value}>
+            <Text variant={isTerse ? 'tag' : 'label'} style={styles.value}>
               {(NEEDS_UNIT.includes(metric) ? reading : shortReading)(metric, value)}
             </Text>
           ) : (
@@ -88,7 +99,7 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
               {t('common.noData')}
             </Text>
           )}
-          {trend && <Icon name={TREND_ICONS[trend]} size={13} tone="muted" />}
+          {trend && trend !== 'steady' && <Icon name={TREND_ICONS[trend]} size={13} tone="muted" />}
         </View>
       )}
     </PinnedLabel>

@@ -80,7 +80,7 @@ export function SecurityPanel({ onShow }: { onShow(accessoryId: string): void })
                 key !== 'none' && { backgroundColor: colors[key] },
               ]}
             />
-            <Text variant="small">{t(`view3d.key.${key}`)}</Text>
+            <Text variant="axis">{t(`view3d.key.${key}`)}</Text>
           </View>
         ))}
       </View>
