@@ -1,6 +1,13 @@
 export const map = {
   home: 'Home',
-  cluster: { alert: 'with an alert', lit: 'with lights on', open: 'some open or unlocked' },
+  cluster: {
+    alert_one: '{{count}} with an alert',
+    alert_other: '{{count}} with an alert',
+    lit_one: '{{count}} light on',
+    lit_other: '{{count}} lights on',
+    open_one: '{{count}} open or unlocked',
+    open_other: '{{count}} open or unlocked',
+  },
   views: 'Map views',
   floors: 'Floors',
   tintBy: 'Colour rooms by',

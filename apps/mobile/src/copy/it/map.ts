@@ -2,7 +2,14 @@ import type { map as english } from '../en/map';
 
 export const map: typeof english = {
   home: 'Casa',
-  cluster: { alert: 'con un avviso', lit: 'con luci accese', open: 'alcuni aperti o sbloccati' },
+  cluster: {
+    alert_one: '{{count}} con un avviso',
+    alert_other: '{{count}} con un avviso',
+    lit_one: '{{count}} luce accesa',
+    lit_other: '{{count}} luci accese',
+    open_one: '{{count}} aperto o sbloccato',
+    open_other: '{{count}} aperti o sbloccati',
+  },
   views: 'Viste della mappa',
   floors: 'Piani',
   tintBy: 'Colora le stanze per',

@@ -1,5 +1,8 @@
+import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
 import { groupBy } from '@/domain/plan/groupBy';
 import type { Point } from '@/domain/plan/plan.schema';
+
+import { spreadMarkers } from './spreadMarkers';
 
 export interface MarkerSpot extends Point {
   /** One accessory, or several for a cluster. */
@@ -51,14 +54,20 @@ function getMiddle(group: MarkerSpot[]): Point {
 }
 
 /**
- * Merges markers until none stands within `reach` metres of another. They merge inside their room
- * first, and a room that is mostly clusters becomes one.
+ * Leaves no marker within `reach` metres of another. A room's markers are nudged apart if they
+ * can be, else merged, and a room that is mostly clusters becomes one.
  */
-export function clusterMarkers(spots: MarkerSpot[], reach: number): MarkerSpot[] {
-  const inRooms = [...groupBy(spots, ({ roomId }) => roomId).values()].flatMap((own) => {
+export function clusterMarkers(
+  spots: MarkerSpot[],
+  reach: number,
+  rooms: ReadonlyMap<string | null, Pick<RoomGeometry, 'bounds' | 'shapes'>>,
+): MarkerSpot[] {
+  const inRooms = [...groupBy(spots, ({ roomId }) => roomId)].flatMap(([roomId, own]) => {
+    const room = rooms.get(roomId);
+    const spread = room && spreadMarkers(own, room, reach);
+    if (spread) return spread;
     const groups = gather(own, reach);
-    const isPacked =
-      own[0]?.roomId !== null && groups.length <= 4 && groups.length <= own.length / 2;
+    const isPacked = room && groups.length <= 4 && groups.length <= own.length / 2;
     return (isPacked ? [own] : groups).map((group) => merge(group, getMiddle(group)));
   });
   return gather(inRooms, reach).map((group) => merge(group, group[0] as MarkerSpot));

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Placement } from '@/domain/plan/plan.schema';
 import { isTray } from '@/domain/rooms/homeRooms';
+import type { FloorInView } from '@/hooks/useFloorInView';
 import { useDirectory, useHomeRooms } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
 
@@ -13,7 +13,7 @@ import { useFilterTypes } from './useFilterTypes';
 const MARKER_REACH = 44;
 
 /** The markers and clusters of the tab in front, at a scale in points per metre. */
-export function useMarkerSpots(placements: Placement[], scale: number): MarkerSpot[] {
+export function useMarkerSpots({ placements, geometry }: FloorInView, scale: number): MarkerSpot[] {
   const { byId } = useDirectory();
   const { byDrawnId } = useHomeRooms();
   const tab = useMapFocusStore((state) => state.tab);
@@ -30,6 +30,7 @@ export function useMarkerSpots(placements: Placement[], scale: number): MarkerSp
       const isShown = accessory && showsMarker(accessory, { tab, types, isCloseUp });
       return isShown ? { x, y, roomId, ids: [accessoryId] } : [];
     });
-    return clusterMarkers(spots, MARKER_REACH / scale);
-  }, [placements, scale, byId, byDrawnId, tab, roomKey, types]);
+    const rooms = new Map(geometry.rooms.map((shape) => [shape.room.id, shape]));
+    return clusterMarkers(spots, MARKER_REACH / scale, rooms);
+  }, [placements, geometry, scale, byId, byDrawnId, tab, roomKey, types]);
 }

@@ -6,7 +6,6 @@ import { getAlert, getClosure } from '@/domain/security/securityStatus';
 import { useFormat } from '@/hooks/useFormat';
 import { useHomeRooms } from '@/hooks/useHome';
 import { usePalette } from '@/theme';
-import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
@@ -21,19 +20,18 @@ interface ClusterProps extends MarkerPlace {
   onOpen(spot: MarkerSpot): void;
 }
 
-const SIGNS = {
-  alert: 'alert',
-  lit: 'lightbulb',
-  open: 'alert-circle-outline',
-  plain: null,
-} as const;
-
-/** The one thing about its members that a cluster has room to show. */
-function getMood(members: Accessory[]): keyof typeof SIGNS {
-  if (members.some(getAlert)) return 'alert';
-  if (members.some(({ type, state }) => type === 'light' && state.on)) return 'lit';
-  const closures = members.map(getClosure);
-  return closures.includes('open') || closures.includes('unlocked') ? 'open' : 'plain';
+/** The one thing about its members that a cluster has room to show, and how many it is true of. */
+function summarise(members: Accessory[]) {
+  const tests = {
+    alert: getAlert,
+    lit: ({ type, state }: Accessory) => type === 'light' && state.on,
+    open: (member: Accessory) => ['open', 'unlocked'].includes(getClosure(member) ?? ''),
+  };
+  for (const mood of ['alert', 'lit', 'open'] as const) {
+    const count = members.filter(tests[mood]).length;
+    if (count > 0) return { mood, count };
+  }
+  return { mood: 'plain' as const, count: 0 };
 }
 
 /** Markers too close to tap apart. A tap on it switches nothing. */
@@ -41,7 +39,7 @@ export const Cluster = memo(function Cluster({ spot, x, y, isMoving, onOpen }: C
   const { t } = useFormat();
   const palette = usePalette();
   const room = useHomeRooms().byDrawnId.get(spot.roomId ?? '');
-  const mood = useShownAccessories(spot.ids, getMood);
+  const { mood, count } = useShownAccessories(spot.ids, summarise);
   const [backgroundColor, borderColor, color] = {
     alert: [palette.danger, palette.danger, palette.surface],
     lit: [palette.lamp, palette.lamp, palette.onLamp],
@@ -49,21 +47,19 @@ export const Cluster = memo(function Cluster({ spot, x, y, isMoving, onOpen }: C
     plain: [palette.surface, palette.outline, palette.text],
   }[mood];
   const devices = t('map.devices', { count: spot.ids.length });
-  const sign = SIGNS[mood];
 
   return (
     <Tappable
       testID="cluster"
-      label={[room?.name, devices, mood !== 'plain' && t(`map.cluster.${mood}`)]
+      label={[room?.name, devices, mood !== 'plain' && t(`map.cluster.${mood}`, { count })]
         .filter(Boolean)
         .join(', ')}
       onPress={() => isMoving() || onOpen(spot)}
       style={[markerStyles.target, { left: x, top: y }]}
     >
       <View style={[styles.tile, { backgroundColor, borderColor }]}>
-        {sign && <Icon name={sign} size={13} color={color} />}
         <Text variant="tag" allowFontScaling={false} selectable={false} style={{ color }}>
-          {spot.ids.length}
+          {count > 0 ? `${count}/${spot.ids.length}` : spot.ids.length}
         </Text>
       </View>
     </Tappable>

@@ -31,7 +31,7 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
   const { geometry, placements } = floor;
   const { byDrawnId } = useHomeRooms();
   const tab = useMapFocusStore((state) => state.tab);
-  const spots = useMarkerSpots(placements, frame.scale);
+  const spots = useMarkerSpots(floor, frame.scale);
   const placedIn = useMemo(() => groupBy(placements, ({ roomId }) => roomId), [placements]);
   const spotsIn = useMemo(() => groupBy(spots, ({ roomId }) => roomId), [spots]);
   const rooms = geometry.rooms.filter(({ bounds }) => boundsMeet(bounds, frame.window));
