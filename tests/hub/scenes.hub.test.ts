@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { getHub, waitFor } from './harness';
 import { linkEachTest } from './harness/linkEachTest';
 import { HOME_ID, openPlatform } from './harness/openPlatform';
@@ -85,6 +87,21 @@ it('writes targets that the hub can bring about, for every type', async () => {
     expect(reached).toMatchObject(actions.map(({ state }) => ({ state })));
   });
   await hub.callService('fan.turn_off', 'fan.ceiling_fan');
+});
+
+it('says so when the hub does not load the file that scenes are saved to', async () => {
+  const scene = await storeScene({ 'switch.ac': 'on' });
+  const { config_dir } = await hub.ws<{ config_dir: string }>({ type: 'get_config' });
+  const file = `${config_dir}/configuration.yaml`;
+  const settings = readFileSync(file, 'utf8');
+  writeFileSync(file, settings.replace(/^scene:.*$/m, ''));
+  try {
+    const saving = getPlatform().saveScene({ ...scene, actions: scene.actions ?? [] });
+    await expect(saving).rejects.toMatchObject({ reason: 'notLoaded' });
+  } finally {
+    writeFileSync(file, settings);
+    await hub.callService('scene.reload');
+  }
 });
 
 it('lets a user who is no administrator run scenes, without one failed login', async () => {

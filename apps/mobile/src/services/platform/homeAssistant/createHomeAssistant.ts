@@ -76,6 +76,7 @@ export function createHomeAssistant(
     },
     subscribe: events.subscribe,
     async setState(accessoryId, state, code) {
+      // Throws while the link is down, so that the device is not blamed for it.
       link.getSession();
       await sendChange(client, accessoryId, state, code);
     },

@@ -73,6 +73,16 @@ it('reports a change once after 20 reconnects, with nothing piled up', async () 
   expect(changes).toMatchObject([{ id: LAMP, state: { on: true } }]);
 });
 
+it('still retries when the socket closes right behind a pong', async () => {
+  const hub = createHub();
+  const { platform } = await hub.connect();
+  platform.checkLink();
+  jest.advanceTimersByTime(ROUND_TRIP_MS);
+  hub.dropLinks();
+  await pass(1);
+  expect([platform.getLink(), hub.sockets.length]).toEqual(['live', 2]);
+});
+
 it('times a command out, and fails one that the link drops under', async () => {
   const hub = createHub();
   const { platform } = await hub.connect();

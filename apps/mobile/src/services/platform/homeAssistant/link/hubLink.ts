@@ -61,7 +61,9 @@ export function createHubLink({ access, createSocket, sync, onChange }: HubLinkO
 
   function ping(timeoutMs = PONG_TIMEOUT_MS) {
     const pinged = session;
-    pinged?.send({ type: 'ping' }, timeoutMs).then(() => schedule(ping, HEARTBEAT_MS), pinged.end);
+    // A close right behind the pong has scheduled a retry, which must not be replaced.
+    const beatAgain = () => link === 'live' && schedule(ping, HEARTBEAT_MS);
+    pinged?.send({ type: 'ping' }, timeoutMs).then(beatAgain, pinged.end);
   }
 
   async function goLive(url: string) {
