@@ -9,7 +9,6 @@ export const editor = {
     title: 'Draw your first room',
     message: 'Drag on the grid, or start from a ready plan.',
     auto: 'Lay out my rooms',
-    import: 'Import',
     nothing: 'Your home lists no rooms or devices yet. You can still draw it.',
     noAnswer: 'Your home did not answer, so its rooms are unknown. Try again once it is connected.',
   },
@@ -83,8 +82,7 @@ export const editor = {
     stairs: 'Stairs',
   },
   floors: {
-    title: 'Floors and more',
-    list: 'Floors',
+    title: 'Floors',
     above: 'Add a floor above',
     below: 'Add a floor below',
     name: 'Name of this floor',

@@ -11,7 +11,6 @@ export const editor: typeof english = {
     title: 'Disegna la tua prima stanza',
     message: 'Trascina sulla griglia o parti da una pianta pronta.',
     auto: 'Disponi le mie stanze',
-    import: 'Importa',
     nothing: 'La tua casa non ha ancora stanze o dispositivi. Puoi comunque disegnarla.',
     noAnswer:
       'La tua casa non ha risposto, quindi le stanze non sono note. Riprova quando è connessa.',
@@ -86,8 +85,7 @@ export const editor: typeof english = {
     stairs: 'Scale',
   },
   floors: {
-    title: 'Piani e altro',
-    list: 'Piani',
+    title: 'Piani',
     above: 'Aggiungi un piano sopra',
     below: 'Aggiungi un piano sotto',
     name: 'Nome di questo piano',

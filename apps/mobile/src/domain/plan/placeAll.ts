@@ -25,8 +25,8 @@ export interface PlacingOptions {
   newId: NewId;
   /** Epoch milliseconds. */
   now: number;
-  /** Limits the work to these accessories, and puts them in this room if one is named. */
-  only?: { accessoryIds: ReadonlySet<string>; roomId: string | null };
+  /** Limits the work to the accessories with these ids. */
+  only?: ReadonlySet<string>;
 }
 
 type Spot = Omit<Placement, 'id' | 'hidden' | 'byUser'>;
@@ -87,17 +87,14 @@ export function placeAll(
   accessories: readonly AccessoryInfo[],
   { trayNames, newId, now, only }: PlacingOptions,
 ): Floorplan {
-  const unplaced = listUnplaced(plan, accessories).filter(
-    ({ id }) => only?.accessoryIds.has(id) ?? true,
-  );
+  const unplaced = listUnplaced(plan, accessories).filter(({ id }) => only?.has(id) ?? true);
   if (unplaced.length === 0) return plan;
   const unplacedIds = new Set(unplaced.map(({ id }) => id));
   const kept = plan.placements.filter((spot) => !unplacedIds.has(spot.accessoryId));
 
   const linked = groupBy(plan.rooms, (room) => room.platformRoomId);
   linked.delete(null);
-  const roomIdOf = (item: AccessoryInfo) =>
-    only?.roomId ?? linked.get(item.roomPlatformId)?.[0]?.id;
+  const roomIdOf = (item: AccessoryInfo) => linked.get(item.roomPlatformId)?.[0]?.id;
   const visible = unplaced.filter(({ traits }) => !traits.auxiliary);
   const byRoomId = groupBy(visible, (item) => roomIdOf(item) ?? getTrayId(item.type));
   const drawing = addTrays(

@@ -1,4 +1,3 @@
-export { useExport } from './lib/useExport';
 export { useImport } from './lib/useImport';
 export { ImportSheet } from './ui/ImportSheet';
 export { PlanFileSection } from './ui/PlanFileSection';

@@ -1,22 +1,46 @@
 import { goBack } from '@/hooks/goBack';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
+import { Workbench } from '@/ui/Workbench';
 
-import { useAutoLayout } from '../../lib/useAutoLayout';
+import { EditorContext } from '../../lib/editorStore';
+import { useNewEditor } from '../../lib/useEditor';
+import { useLeaveGuard, useSave } from '../../lib/useLeaving';
+import { EditorGrid } from '../EditorGrid';
+import { EditorPanel } from '../EditorPanel';
+
+function OpenEditor() {
+  const { t } = useFormat();
+  const { isBusy, save } = useSave();
+  useLeaveGuard();
+  return (
+    <Workbench
+      testID="editor"
+      title={t('editor.title')}
+      onBack={() => goBack()}
+      action={
+        <Button
+          testID="plan-save"
+          variant="filled"
+          label={t('common.save')}
+          isBusy={isBusy}
+          onPress={save}
+        />
+      }
+      panel={<EditorPanel />}
+    >
+      <EditorGrid />
+    </Workbench>
+  );
+}
 
 export function EditorScreen() {
-  const { t } = useFormat();
-  const { isBusy, start } = useAutoLayout(() => {});
+  const editor = useNewEditor();
   return (
-    <Screen title={t('editor.title')} onBack={() => goBack()}>
-      <Button
-        testID="plan-auto"
-        variant="filled"
-        label={t('editor.start.auto')}
-        isBusy={isBusy}
-        onPress={start}
-      />
-    </Screen>
+    editor && (
+      <EditorContext value={editor}>
+        <OpenEditor />
+      </EditorContext>
+    )
   );
 }

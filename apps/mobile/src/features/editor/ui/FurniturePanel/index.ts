@@ -1,0 +1,1 @@
+export { FurniturePanel } from './FurniturePanel';

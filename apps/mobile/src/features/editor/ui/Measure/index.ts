@@ -1,0 +1,1 @@
+export { AngleMeasure, Measure } from './Measure';

@@ -1,0 +1,1 @@
+export { OpeningPanel } from './OpeningPanel';

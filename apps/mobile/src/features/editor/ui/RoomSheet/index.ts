@@ -1,0 +1,1 @@
+export { RoomSheet, type RoomNaming } from './RoomSheet';

@@ -1,0 +1,1 @@
+export { StartPrompt } from './StartPrompt';

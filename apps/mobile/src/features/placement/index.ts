@@ -1,0 +1,1 @@
+export { PlacementScreen } from './ui/PlacementScreen';

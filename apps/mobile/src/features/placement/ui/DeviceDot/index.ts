@@ -1,0 +1,1 @@
+export { DeviceDot } from './DeviceDot';

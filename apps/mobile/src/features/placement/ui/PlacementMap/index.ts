@@ -1,0 +1,1 @@
+export { PlacementMap } from './PlacementMap';

@@ -1,0 +1,1 @@
+export { PlacementPanel } from './PlacementPanel';

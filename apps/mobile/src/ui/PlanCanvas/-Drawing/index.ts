@@ -1,0 +1,1 @@
+export { PlanCanvasDrawing } from './PlanCanvas-Drawing';

@@ -1,0 +1,3 @@
+export { PlanCanvas } from './PlanCanvas';
+export { REACH_PT } from './reach';
+export type { Aim, CanvasDrag } from './PlanCanvas.typings';
