@@ -5,6 +5,6 @@ import { Stage } from './stage';
 export function createStage(...parts: Parameters<typeof buildHouse>): Stage {
   const start = performance.now();
   const house = buildHouse(...parts);
-  performance.measure?.('build house', { start });
+  performance.measure('build house', { start });
   return new Stage(house);
 }

@@ -41,7 +41,7 @@ export function EnvironmentPanelReplay() {
           max={STEPS}
           value={replayAt === null ? STEPS : Math.max(0, STEPS - (end - replayAt) / STEP_MS)}
           describe={(step) => describe(toMoment(step))}
-          onPreview={show}
+          onPreview={(step) => step !== null && show(step)}
           onCommit={show}
         />
       </View>
