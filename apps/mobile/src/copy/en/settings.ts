@@ -1,1 +1,24 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  language: { title: 'Language', system: 'Same as the device' },
+  demo: {
+    title: 'Demo home',
+    caption: 'Make it misbehave, to see what the app does.',
+    delay: 'Time that commands take',
+    atOnce: 'None',
+    seconds: '{{seconds}} s',
+    failing: 'Devices do not respond',
+    offline: 'Lose the connection',
+    denied: 'Deny permission',
+    incidents: 'Raise an alert',
+    intrusion: 'Trigger the alarm',
+    smoke: 'Smoke',
+    leak: 'Water leak',
+    clear: 'Clear smoke and leak',
+    plan: 'Floorplan',
+    emptyPlan: 'Start with an empty plan',
+    emptied: 'The plan is empty',
+    furnishedPlan: 'Restore the furnished plan',
+    furnished: 'The furnished plan is back',
+  },
+};

@@ -1,0 +1,2 @@
+export { createChatClient } from './chatCompletions';
+export { standInAi } from './standIn';
