@@ -1,3 +1,61 @@
 import type { insights as english } from '../en/insights';
 
-export const insights: typeof english = {};
+export const insights: typeof english = {
+  title: 'Analisi',
+  views: { environment: 'Ambiente', insights: 'Consigli', assistant: 'Assistente' },
+  pending: 'Da decidere',
+  answered: 'Già decisi',
+  none: 'Nessun consiglio per ora.',
+  notConnected: 'I consigli tornano quando la casa è connessa.',
+  count_one: '{{count}} consiglio',
+  count_other: '{{count}} consigli',
+  dismiss: 'Ignora',
+  dismissedToast: 'Consiglio ignorato',
+  restore: 'Ripristina',
+  unknownRoom: 'Stanza rimossa',
+  unknownDevice: 'un dispositivo rimosso',
+  status: { applied: 'Applicato', dismissed: 'Ignorato', expired: 'Scaduto' },
+  action: {
+    turnOn: 'Accendi {{name}}',
+    turnOff: 'Spegni {{name}}',
+    open: 'Apri {{name}}',
+    close: 'Chiudi {{name}}',
+    lock: 'Blocca {{name}}',
+    unlock: 'Sblocca {{name}}',
+    disarm: 'Disinserisci {{name}}',
+    set: 'Imposta {{name}} su {{state}}',
+  },
+  humidity: {
+    title: '{{room}}: c’è umidità. Vuoi arieggiare?',
+    grounds: 'Sopra il {{limit}} da {{duration}}, ora {{value}}.',
+  },
+  air: {
+    title: '{{room}}: l’aria è viziata. Vuoi arieggiare?',
+    grounds: '{{metric}}: {{value}}. L’aria è scarsa oltre {{limit}}.',
+  },
+  temperature: {
+    cold: '{{room}}: fa freddo. Vuoi scaldare?',
+    warm: '{{room}}: fa caldo. Vuoi rinfrescare?',
+    grounds: 'Ci sono {{value}}. Si sta bene tra {{low}} e {{high}}.',
+  },
+  nightLight: {
+    title: '{{name}} resta in funzione di notte. Vuoi lo spegnimento automatico?',
+    grounds: 'In funzione dalle 01:00 alle 05:00 per {{count}} notti: {{dates}}.',
+    action: 'Crea automazione',
+    automation: 'Spegni {{name}} di notte',
+  },
+  ai: { advice: 'Consiglio', grounds: 'L’assistente dice: «{{text}}»', confirm: 'Conferma' },
+  habits: {
+    mostUsed: 'I più usati',
+    mostUsedCaption: 'Ultimi 7 giorni, senza contare scene e automazioni',
+    uses_one: '{{count}} volta',
+    uses_other: '{{count}} volte',
+    noUse: 'La casa non ha ancora registrato alcun uso.',
+    overnight: 'Luci accese tutta la notte',
+    overnightCaption: 'Dalle 01:00 alle 05:00, negli ultimi 7 giorni',
+    nights_one: '{{count}} notte',
+    nights_other: '{{count}} notti',
+    noNights: 'Nessuna luce risulta accesa tutta la notte.',
+    failed: 'Non è stato possibile leggere lo storico della casa.',
+  },
+};

@@ -1,0 +1,1 @@
+export { AssistantGate } from './AssistantGate';

@@ -1,0 +1,1 @@
+export { PendingSuggestions } from './PendingSuggestions';

@@ -1,0 +1,1 @@
+export { SuggestionPins } from './SuggestionPins';
