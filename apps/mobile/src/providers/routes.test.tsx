@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+const APP = path.join(__dirname, '../../app');
+const ROUTES = readdirSync(APP, { recursive: true, encoding: 'utf8' })
+  .filter((file) => /^[^+]*\.tsx$/.test(file) && !file.endsWith('_layout.tsx'))
+  .map((file) => `/${file.replace(/^\(tabs\)\/|(index)?\.tsx$/g, '')}`);
+
+jest.setTimeout(120_000);
+
+/** Nothing is laid out in a test, and the map draws only once it has been measured. */
+async function layOut() {
+  const layout = { x: 0, y: 0, width: 390, height: 780 };
+  for (let depth = 0; depth < 3; depth++) {
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    const measured = screen.UNSAFE_root.findAll(
+      ({ type, props }) => typeof type === 'string' && props.onLayout,
+    );
+    for (const view of measured) {
+      act(() => view.props.onLayout({ nativeEvent: { layout }, persist: () => undefined }));
+    }
+  }
+}
+
+async function openDemo(initialUrl: string) {
+  await AsyncStorage.clear();
+  const app = renderRouter(APP, { initialUrl });
+  fireEvent.press(await screen.findByTestId('start-demo'));
+  await layOut();
+  return app;
+}
+
+test('a tap on the map switches a lamp', async () => {
+  await openDemo('/');
+  const marker = await screen.findByTestId('marker-hall-light');
+  expect(marker).toBeChecked();
+  fireEvent.press(marker);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByTestId('marker-hall-light')).not.toBeChecked();
+});
+
+test.each(ROUTES)('%s renders', async (route) => {
+  const app = await openDemo(route);
+  expect(app.getPathname()).toBe(route);
+  expect(screen.queryByTestId('crash')).toBeNull();
+  expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
+});
