@@ -1,9 +1,11 @@
 import { createContext } from 'react';
 
+import type { AiClient, AiEndpoint } from '@/domain/assistant/assistant.typings';
 import type { HubAccess } from '@/domain/platform/hub.typings';
 import type { HomePlatform } from '@/domain/platform/platform.typings';
 import type { DeviceLocale, NetworkState, SecretStore } from '@/domain/services/device.typings';
 import type { FileExchange } from '@/domain/services/files.typings';
+import type { Display, WeatherSource } from '@/domain/services/rest.typings';
 import type { CalendarSource, LocationSource } from '@/domain/services/whereabouts.typings';
 
 /** What lies outside the app. Each is picked once, in `providers`. */
@@ -20,6 +22,13 @@ export interface Services {
   location: LocationSource;
   /** Picks and shares files. */
   files: FileExchange;
+  /** The last weather that the hub gave. */
+  weather: WeatherSource;
+  /** Brightness, and staying awake. */
+  display: Display;
+  /** Answers with a fixed card, for the demo home. */
+  standInAi: AiClient;
+  createAiClient(endpoint: AiEndpoint): AiClient;
   /** The best of some addresses at which a hub answers. It sends no token. */
   findHub(urls: string[]): Promise<string>;
   createHub(access: HubAccess): HomePlatform;

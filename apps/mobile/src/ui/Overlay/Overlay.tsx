@@ -1,15 +1,6 @@
-import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useState, type ReactNode } from 'react';
 
-interface Outlets {
-  /** What the frontmost outlet shows. */
-  overlay: ReactNode;
-  /** Outlets inside open sheets, frontmost last. */
-  ids: string[];
-  /** Adds or removes one. */
-  setIds(change: (ids: string[]) => string[]): void;
-}
-
-const OutletsContext = createContext<Outlets>({ overlay: null, ids: [], setIds: () => undefined });
+import { OutletsContext } from './outletsContext';
 
 /**
  * Shows toasts and questions over everything. A native modal hides its siblings and cannot present

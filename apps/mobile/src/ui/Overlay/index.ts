@@ -1,1 +1,2 @@
 export { OverlayOutlet, OverlayProvider } from './Overlay';
+export { useIsSheetOpen } from './useIsSheetOpen';
