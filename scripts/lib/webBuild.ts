@@ -13,7 +13,9 @@ function listInputs(): string[] {
     ...listAppSources(),
     ...listFiles(path.join(APP_DIR, 'public')),
     ...listFiles(__dirname),
-    ...['app.config.ts', 'metro.config.js'].map((name) => path.join(APP_DIR, name)),
+    ...['app.config.ts', 'babel.config.js', 'metro.config.js'].map((name) =>
+      path.join(APP_DIR, name),
+    ),
     path.join(ROOT_DIR, 'package-lock.json'),
   ];
 }
