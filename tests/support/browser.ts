@@ -30,7 +30,8 @@ export function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH;
   if (chosen && !existsSync(chosen)) throw new Error(`CHROMIUM_PATH names no file: ${chosen}`);
 
-  const onPath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const onPath = searchPath
     .split(path.delimiter)
     .flatMap((folder) => COMMAND_NAMES.map((name) => path.join(folder, name)));
   const found = chosen || [...onPath, ...USUAL_PLACES, chromium.executablePath()].find(existsSync);

@@ -7,6 +7,8 @@ export interface HubLogin {
   url: string;
   /** A long-lived access token. */
   token: string;
+  /** Ticks "Remember on this device", so that the token outlives the tab. */
+  remember?: boolean;
 }
 
 /**
@@ -43,6 +45,7 @@ export async function submitHubLogin(page: Page, hub: HubLogin): Promise<void> {
   await page.getByTestId('start-hub').click();
   await page.getByTestId('hub-address').fill(hub.url);
   await page.getByTestId('hub-token').fill(hub.token);
+  if (hub.remember) await page.getByTestId('hub-remember').click();
   await page.getByTestId('hub-connect').click();
 }
 

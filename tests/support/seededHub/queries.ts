@@ -1,9 +1,12 @@
+import type { Coordinates } from '@/domain/home/home.typings';
 import { TIME_ZONE } from '../browser';
 import type { EntityStates } from './entityStates';
 import { listLogbookRows, listPastStates, listStatistics, type SpanQuery } from './history';
 import type { Attributes, SeededHome } from './seededHub.typings';
 
 export const HUB_VERSION = '2026.11.0';
+
+const MILAN = { latitude: 45.46, longitude: 9.19 };
 
 /** The fields of every command that the seeded hub knows. Each has only its own. */
 export interface Command extends SpanQuery {
@@ -27,6 +30,7 @@ export function createQueries(
   home: SeededHome,
   states: EntityStates,
   isStarting: () => boolean,
+  location: Coordinates = MILAN,
 ): Record<string, (command: Command) => unknown> {
   const findAll = (ids: string[] = []) => ids.flatMap((id) => states.find(id) ?? []);
 
@@ -36,8 +40,7 @@ export function createQueries(
     get_states: () => states.list(),
     get_config: () => ({
       location_name: 'Seeded Home',
-      latitude: 45.46,
-      longitude: 9.19,
+      ...location,
       elevation: 0,
       time_zone: TIME_ZONE,
       unit_system: { temperature: '°C' },

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/domain/home/home.typings';
 import { createEntityStates } from './entityStates';
 import { createQueries } from './queries';
 import { createRandom } from './random';
@@ -12,6 +13,8 @@ export interface SeededHubOptions extends HomeOptions {
   states?: EntityState[];
   /** The first value of `faults.commandDelayMs`. */
   commandDelayMs?: number;
+  /** Where the home is. Milan, unless given. */
+  location?: Coordinates;
 }
 
 export type SeededHub = Awaited<ReturnType<typeof startSeededHub>>;
@@ -33,7 +36,7 @@ export async function startSeededHub(options: SeededHubOptions = {}) {
   const states = createEntityStates((event) => server.publish(ENTITIES, event));
   const server = await listen({
     faults,
-    queries: createQueries(home, states, () => isStarting),
+    queries: createQueries(home, states, () => isStarting, options.location),
     configs: home.configs,
     snapshot: states.snapshot,
     onCall: (call) => calls.push(call),
