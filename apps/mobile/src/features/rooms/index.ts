@@ -1,1 +1,2 @@
 export { RoomDetails } from './ui/RoomDetails';
+export { RoomsScreen } from './ui/RoomsScreen';

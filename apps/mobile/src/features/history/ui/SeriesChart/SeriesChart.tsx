@@ -55,7 +55,7 @@ export function SeriesChart({ accessoryId, metric, range, band }: SeriesChartPro
   const extremes = useMemo(() => (points.length > 1 ? findExtremes(points) : null), [points]);
 
   const describeTime = (at: number) =>
-    range === '24h' ? format.time(at) : `${format.date(at, 'ddd D MMM')}, ${format.time(at)}`;
+    `${format.date(at, range === '24h' ? 'ddd' : 'ddd D MMM')}, ${format.time(at)}`;
   const describeExtreme = (side: 'low' | 'high', { at, value }: KnownPoint) =>
     t(`chart.${side}`, {
       value: format.shortReading(metric, value),

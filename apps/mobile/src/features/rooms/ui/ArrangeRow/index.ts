@@ -1,0 +1,1 @@
+export { ArrangeRow } from './ArrangeRow';

@@ -1,0 +1,1 @@
+export { DeviceTile } from './DeviceTile';

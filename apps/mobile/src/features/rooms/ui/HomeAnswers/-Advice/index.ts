@@ -1,0 +1,1 @@
+export { HomeAnswersAdvice } from './HomeAnswers-Advice';

@@ -1,0 +1,1 @@
+export { HomeGlance } from './HomeGlance';

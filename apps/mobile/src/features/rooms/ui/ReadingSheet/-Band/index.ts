@@ -1,0 +1,1 @@
+export { ReadingSheetBand } from './ReadingSheet-Band';

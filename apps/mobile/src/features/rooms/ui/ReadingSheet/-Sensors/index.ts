@@ -1,0 +1,1 @@
+export { ReadingSheetSensors } from './ReadingSheet-Sensors';

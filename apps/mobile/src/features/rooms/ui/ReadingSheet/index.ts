@@ -1,0 +1,1 @@
+export { ReadingSheet } from './ReadingSheet';

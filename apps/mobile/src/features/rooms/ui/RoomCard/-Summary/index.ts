@@ -1,0 +1,1 @@
+export { RoomCardSummary } from './RoomCard-Summary';

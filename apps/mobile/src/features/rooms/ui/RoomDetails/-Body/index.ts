@@ -1,0 +1,1 @@
+export { RoomDetailsBody } from './RoomDetails-Body';

@@ -1,0 +1,1 @@
+export { RoomDetailsHeader } from './RoomDetails-Header';

@@ -1,0 +1,1 @@
+export { RoomDevicesActivity } from './RoomDevices-Activity';

@@ -1,0 +1,1 @@
+export { RoomDevicesGroup } from './RoomDevices-Group';

@@ -1,0 +1,1 @@
+export { RoomDevices } from './RoomDevices';

@@ -1,0 +1,1 @@
+export { RoomHint } from './RoomHint';

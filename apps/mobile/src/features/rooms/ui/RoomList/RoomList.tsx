@@ -1,0 +1,89 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { isPlace } from '@/domain/rooms/roomOrder';
+import { Section } from '@/ui/Section';
+
+import {
+  listOverviewLines,
+  type OverviewLine,
+  type OverviewSection,
+} from '../../lib/overviewLines';
+import { ArrangeRow } from '../ArrangeRow';
+import { RoomCard } from '../RoomCard';
+import { styles } from './RoomList.styles';
+
+interface RoomListProps {
+  /** By floor. */
+  sections: OverviewSection[];
+  /** How many cards stand side by side. */
+  columns: number;
+  /** Shows rows that move, in place of cards. */
+  isArranging: boolean;
+  /** The room whose details are open. */
+  openKey: string | null;
+  /** A tap on a card's summary. */
+  onOpen(roomKey: string): void;
+  /** Scrolls away with the list. */
+  header: ReactElement;
+  /** Shown while there are no cards. */
+  empty: ReactElement | null;
+}
+
+/** Draws only the cards near the screen, so that a large home opens as fast as a small one. */
+export const RoomList = memo(function RoomList(props: RoomListProps) {
+  const { sections, isArranging, openKey, onOpen } = props;
+  const columns = isArranging ? 1 : props.columns;
+  const lines = useMemo(() => {
+    const movable = sections.filter(({ cards }) => cards.some(({ room }) => isPlace(room)));
+    return listOverviewLines(isArranging ? movable : sections, columns);
+  }, [sections, isArranging, columns]);
+
+  function renderLine({ item }: { item: OverviewLine }) {
+    if (item.type === 'title') {
+      return (
+        <View style={styles.title}>
+          <Section title={item.title} caption={item.caption} />
+        </View>
+      );
+    }
+    return (
+      <View style={styles.line}>
+        {item.cards.map(({ room, pickedIds }) =>
+          isArranging ? (
+            <ArrangeRow key={room.key} room={room} ends={item.ends} />
+          ) : (
+            <View key={room.key} style={styles.cell}>
+              <RoomCard
+                room={room}
+                pickedIds={pickedIds}
+                isOpen={room.key === openKey}
+                onOpen={onOpen}
+              />
+            </View>
+          ),
+        )}
+        {Array.from({ length: columns - item.cards.length }, (_, index) => (
+          <View key={index} style={styles.cell} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      testID="room-list"
+      data={lines}
+      renderItem={renderLine}
+      ListHeaderComponent={props.header}
+      ListEmptyComponent={props.empty}
+      initialNumToRender={isArranging ? 12 : 4}
+      maxToRenderPerBatch={2}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+    />
+  );
+});

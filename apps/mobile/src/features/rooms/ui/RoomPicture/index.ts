@@ -1,0 +1,1 @@
+export { RoomPicture } from './RoomPicture';

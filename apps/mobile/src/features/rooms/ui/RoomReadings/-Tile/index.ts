@@ -1,0 +1,1 @@
+export { RoomReadingsTile } from './RoomReadings-Tile';

@@ -1,0 +1,1 @@
+export { RoomReadings } from './RoomReadings';

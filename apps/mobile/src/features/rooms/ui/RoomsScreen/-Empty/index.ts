@@ -1,0 +1,1 @@
+export { RoomsScreenEmpty } from './RoomsScreen-Empty';

@@ -1,0 +1,1 @@
+export { RoomsScreenPanel } from './RoomsScreen-Panel';

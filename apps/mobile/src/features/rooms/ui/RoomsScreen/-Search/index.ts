@@ -1,0 +1,1 @@
+export { RoomsScreenSearch } from './RoomsScreen-Search';

@@ -1,0 +1,1 @@
+export { RoomsScreenTitle } from './RoomsScreen-Title';

@@ -1,0 +1,1 @@
+export { SaveSceneButton } from './SaveSceneButton';

@@ -1,0 +1,1 @@
+export { SaveSceneSheet } from './SaveSceneSheet';

@@ -1,0 +1,1 @@
+export { SceneButtonsScene } from './SceneButtons-Scene';

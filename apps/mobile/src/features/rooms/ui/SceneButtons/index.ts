@@ -1,0 +1,1 @@
+export { SceneButtons } from './SceneButtons';
