@@ -22,7 +22,12 @@ const base = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        // Jest runs CommonJS, where `import()` is not available.
+        plugins: ['dynamic-import-node'],
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
     ],
   },
   transformIgnorePatterns: [
