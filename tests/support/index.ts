@@ -6,3 +6,4 @@ export * from './flows';
 export * from './gestures';
 export * from './pixels';
 export * from './seededHub';
+export * from './ribbon';

@@ -5,29 +5,37 @@ import type {
   NativeSyntheticEvent,
   ScrollView,
 } from 'react-native';
+import { useStore } from 'zustand';
+
+import { createViewStore } from './viewStore';
 
 const AWAY_POINTS = 72;
 
 /** Keeps the present in the middle as time passes, unless the user has scrolled away from it. */
 export function useRibbonScroll(nowX: number) {
   const scroller = useRef<ScrollView>(null);
-  const position = useRef({ offset: 0, isAway: false });
-  const [width, setWidth] = useState(0);
+  const [view] = useState(createViewStore);
   const [isAway, setIsAway] = useState(false);
+  const wasAway = useRef(false);
+  const width = useStore(view, (state) => state.width);
   const home = Math.max(0, nowX - width / 2);
 
-  const scrollTo = useCallback((x: number) => {
-    position.current.offset = x;
-    scroller.current?.scrollTo({ x, animated: false });
-  }, []);
-  const getOffset = useCallback(() => position.current.offset, []);
+  const scrollTo = useCallback(
+    (offset: number) => {
+      view.setState({ offset });
+      scroller.current?.scrollTo({ x: offset, animated: false });
+    },
+    [view],
+  );
+  const getOffset = useCallback(() => view.getState().offset, [view]);
   const follow = useCallback(() => {
-    if (!position.current.isAway) scrollTo(home);
+    if (!wasAway.current) scrollTo(home);
   }, [home, scrollTo]);
   useEffect(follow, [follow]);
 
   return {
     scroller,
+    view,
     width,
     isAway,
     getOffset,
@@ -36,12 +44,14 @@ export function useRibbonScroll(nowX: number) {
     /** For the scroll view. It cannot scroll until its content has been measured. */
     handlers: {
       onContentSizeChange: follow,
-      onLayout: ({ nativeEvent }: LayoutChangeEvent) => setWidth(nativeEvent.layout.width),
+      onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+        view.setState({ width: nativeEvent.layout.width }),
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
         if (nativeEvent.layoutMeasurement.width === 0) return;
         const offset = nativeEvent.contentOffset.x;
-        position.current = { offset, isAway: Math.abs(offset - home) > AWAY_POINTS };
-        setIsAway(position.current.isAway);
+        view.setState({ offset });
+        wasAway.current = Math.abs(offset - home) > AWAY_POINTS;
+        setIsAway(wasAway.current);
       },
     },
   };

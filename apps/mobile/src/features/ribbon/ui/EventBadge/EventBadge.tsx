@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { RibbonStatus } from '@/domain/schedule/ribbonEvents';
 import { usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
 
 import type { EventSymbol } from '../../lib/layOutMarkers';
 import { styles } from './EventBadge.styles';
@@ -12,6 +13,8 @@ interface EventBadgeProps {
   symbol: EventSymbol;
   /** Told by the icon and the outline, as well as by colour. */
   status: RibbonStatus;
+  /** Shown beside the icon when it stands for several events. */
+  count?: number;
 }
 
 const ICONS: Record<EventSymbol, IconName> = {
@@ -34,7 +37,7 @@ const TONES: Record<RibbonStatus, Tone> = {
   failed: 'danger',
 };
 
-export function EventBadge({ symbol, status }: EventBadgeProps) {
+export function EventBadge({ symbol, status, count = 1 }: EventBadgeProps) {
   const palette = usePalette();
   const tone = TONES[status];
   const icon = (symbol === 'automation' && AUTOMATION_ICONS[status]) || ICONS[symbol];
@@ -42,6 +45,11 @@ export function EventBadge({ symbol, status }: EventBadgeProps) {
   return (
     <View style={[styles.badge, colors, status === 'skipped' && styles.dashed]}>
       <Icon name={status === 'failed' ? 'exclamation-thick' : icon} size={16} tone={tone} />
+      {count > 1 && (
+        <Text variant="tag" tone={tone} allowFontScaling={false}>
+          {count > 9 ? '9+' : count}
+        </Text>
+      )}
     </View>
   );
 }

@@ -32,9 +32,14 @@ export function DayRibbonConditions({ automations }: { automations: Automation[]
         onPress={() => setIsOpen(true)}
         style={styles.side}
       >
-        <Icon name="lightning-bolt-outline" size={20} tone="muted" />
-        <Text variant="axis" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {count}
+        <View style={styles.sideLine}>
+          <Icon name="lightning-bolt-outline" size={16} tone="muted" />
+          <Text variant="tag" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {count}
+          </Text>
+        </View>
+        <Text variant="axis" tone="muted" allowFontScaling={false} style={styles.sideWords}>
+          {t('ribbon.onCondition.title').toLowerCase()}
         </Text>
       </Tappable>
       {isOpen && (

@@ -9,10 +9,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHome } from '@/hooks/useHome';
 import { usePalette } from '@/theme';
 import { getDaylightColor } from '@/theme/daylightColor';
-import { Text } from '@/ui/Text';
 
 import { toPoints } from '../../../lib/ribbonScale';
-import { MAX_FONT_SCALE, TRACK_HEIGHT } from '../DayRibbon.const';
+import { DayRibbonLabel } from '../-Label';
+import { TRACK_HEIGHT } from '../DayRibbon.const';
 import { styles } from '../DayRibbon.styles';
 
 interface DayRibbonDayProps {
@@ -25,6 +25,9 @@ interface DayRibbonDayProps {
   /** Written at its midnight. */
   name: string;
 }
+
+const DAY_WIDTH = 72;
+const DIGIT_WIDTH = 8;
 
 const listTimes = (from: number, to: number, step: number) =>
   Array.from({ length: Math.ceil((to - from) / step) }, (_, index) => from + index * step);
@@ -46,38 +49,52 @@ export const DayRibbonDay = memo(function DayRibbonDay({ from, to, x, name }: Da
   const gradientId = `daylight${useId().replace(/\W/g, '')}`;
   const width = toPoints(to - from);
   const hours = listTimes(from, to, HOUR).filter(
-    (at) => getTimeOfDay(at, timeZone) % (2 * HOUR) === 0 || at === from,
+    (at) => getTimeOfDay(at, timeZone) % (2 * HOUR) === 0 && at > from,
   );
 
   return (
-    <View aria-hidden testID="ribbon-day" style={[styles.day, { left: x, width }]}>
-      <Svg width={width} height={TRACK_HEIGHT} style={styles.track}>
-        {location && (
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-              {listStops(from, to, location).map(({ offset, light }) => (
-                <Stop key={offset} offset={offset} stopColor={getDaylightColor(light)} />
-              ))}
-            </LinearGradient>
-          </Defs>
-        )}
-        <Rect
-          width={width}
-          height={TRACK_HEIGHT}
-          fill={location ? `url(#${gradientId})` : palette.border}
-        />
-      </Svg>
-      {hours.map((at) => (
-        <Text
-          key={at}
-          variant={at === from ? 'tag' : 'axis'}
-          tone={at === from ? 'text' : 'muted'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.hour, { left: toPoints(at - from) }]}
-        >
-          {at === from ? name : time(at)}
-        </Text>
-      ))}
-    </View>
+    <>
+      <View aria-hidden testID="ribbon-day" style={[styles.track, { left: x }]}>
+        <Svg width={width} height={TRACK_HEIGHT}>
+          {location && (
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+                {listStops(from, to, location).map(({ offset, light }) => (
+                  <Stop key={offset} offset={offset} stopColor={getDaylightColor(light)} />
+                ))}
+              </LinearGradient>
+            </Defs>
+          )}
+          <Rect
+            width={width}
+            height={TRACK_HEIGHT}
+            fill={location ? `url(#${gradientId})` : palette.border}
+          />
+        </Svg>
+      </View>
+      <DayRibbonLabel
+        variant="tag"
+        tone="text"
+        left={Math.max(0, x - DAY_WIDTH / 2)}
+        width={DAY_WIDTH}
+        style={styles.hour}
+      >
+        {name}
+      </DayRibbonLabel>
+      {hours.map((at) => {
+        const text = time(at);
+        const textWidth = text.length * DIGIT_WIDTH;
+        return (
+          <DayRibbonLabel
+            key={at}
+            left={x + toPoints(at - from) - textWidth / 2}
+            width={textWidth}
+            style={styles.hour}
+          >
+            {text}
+          </DayRibbonLabel>
+        );
+      })}
+    </>
   );
 });

@@ -17,6 +17,7 @@ import { styles } from '../DayRibbon.styles';
 import { useBrowserScroll } from '../useBrowserScroll';
 import { useRibbonScroll } from '../useRibbonScroll';
 import { useScrub } from '../useScrub';
+import { ViewStoreContext } from '../viewStore';
 
 interface DayRibbonWindowProps {
   /** What the ribbon covers. */
@@ -52,7 +53,7 @@ export function DayRibbonWindow({ span, now, children, side }: DayRibbonWindowPr
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={[styles.content, { width: toPoints(span.to - span.from) }]}
           >
-            {children}
+            <ViewStoreContext value={scroll.view}>{children}</ViewStoreContext>
             {at !== null && (
               <View
                 style={[

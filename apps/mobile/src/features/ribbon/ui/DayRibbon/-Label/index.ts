@@ -1,0 +1,1 @@
+export { DayRibbonLabel } from './DayRibbon-Label';
