@@ -8,7 +8,6 @@ import {
   getMoment,
   hold,
   openDemo,
-  pan,
   readColour,
   setTime,
   test,
@@ -122,12 +121,14 @@ test('a swipe scrolls the ribbon, and one tap brings the present back @phone', a
   const tonight = getMoment(page, /Dishwasher, Today/);
   await expect(tonight).toBeInViewport();
   const { x } = await getCentre(tonight);
-  await pan(page, tonight, { x: -200, y: 0 }, 4);
-  await expect(page.getByTestId('ribbon-now')).toBeVisible();
-  await expect(async () => {
-    await page.getByTestId('ribbon-now').click({ timeout: 500 });
-    expect((await getCentre(tonight)).x).toBeCloseTo(x, -1);
-  }).toPass();
+  const finger = await hold(page, tonight);
+  await finger.moveBy({ x: -200, y: 0 }, 4);
+  // Rests first, so that the ribbon does not coast on.
+  await page.waitForTimeout(300);
+  await finger.release();
+  await expect(page.getByTestId('ribbon-preview')).toBeHidden();
+  await page.getByTestId('ribbon-now').click();
+  await expect.poll(async () => (await getCentre(tonight)).x).toBeCloseTo(x, -1);
 });
 
 test('it shows the sun, a failed run, and what runs on a condition @tablet', async ({ page }) => {

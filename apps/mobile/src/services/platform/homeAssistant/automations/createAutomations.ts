@@ -78,7 +78,9 @@ export function createAutomations(client: HubClient): AutomationPlatform {
 
     async checkEditing() {
       await client.ready();
-      await items.read('floorplan_check');
+      if (!client.getFacts().isAdmin) throw new PlatformError('notAllowed');
+      // Any REST call shows whether the hub takes them from this page.
+      await client.rest('GET', '');
     },
 
     async saveAutomation(draft) {
