@@ -1,9 +1,10 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { toPlan, type Size } from './camera';
+import { useSize, type Size } from '../Size';
+import { toPlan } from './camera';
 import { useCamera } from './useCamera';
 import { useCameraGestures } from './useCameraGestures';
 import { useWheel } from './useWheel';
@@ -15,16 +16,9 @@ const BASE_SCALE = 40;
 
 /** A plan that pans and zooms. It moves as one layer, and is laid out afresh when it comes to rest. */
 export function Viewport(props: ViewportProps) {
-  const [size, setSize] = useState<Size | null>(null);
+  const [size, measuring] = useSize();
   return (
-    <View
-      testID={props.testID}
-      style={styles.viewport}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden screen measures nothing, and should come back as it was left.
-        if (layout.width > 0 && layout.height > 0) setSize(layout);
-      }}
-    >
+    <View {...measuring} testID={props.testID} style={styles.viewport}>
       {size && <MeasuredViewport {...props} size={size} />}
     </View>
   );

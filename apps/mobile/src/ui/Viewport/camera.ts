@@ -1,6 +1,7 @@
 import type { Bounds } from '@/domain/geometry/geometry.typings';
 import type { Point } from '@/domain/plan/plan.schema';
 
+import type { Size } from '../Size';
 import type { Frame } from './Viewport.typings';
 
 /** A plan point shows at `point * scale + (x, y)`. */
@@ -8,8 +9,6 @@ export interface Camera extends Point {
   /** Points per metre. */
   scale: number;
 }
-
-export type Size = Pick<Bounds, 'width' | 'height'>;
 
 export interface CameraLimits {
   /** Some of this always stays in view. */

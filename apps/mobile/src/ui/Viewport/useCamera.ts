@@ -6,7 +6,8 @@ import type { Bounds } from '@/domain/geometry/geometry.typings';
 import type { Point } from '@/domain/plan/plan.schema';
 import { MOTION_MS } from '@/theme';
 
-import { fitCamera, getShownPart, getWindow, holds, moveCamera, type Size } from './camera';
+import { fitCamera, getShownPart, getWindow, holds, moveCamera } from './camera';
+import type { Size } from '../Size';
 import type { ViewportProps } from './Viewport.typings';
 
 const WHEEL_REST_MS = 120;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DayRibbon } from '@/features/ribbon';
@@ -7,6 +7,7 @@ import { AlertBanner } from '@/features/shell';
 import { useMapFocusStore } from '@/store/mapStore';
 import { SchemeContext, SPACE, TOUCH_TARGET } from '@/theme';
 import { PANEL_GRIP_HEIGHT, PullUpPanel } from '@/ui/PullUpPanel';
+import { useSize } from '@/ui/Size';
 import { WhileInFront } from '@/ui/WhileInFront';
 
 import { closeRoom } from '../../../lib/mapActions';
@@ -29,11 +30,8 @@ const AI_PEEK = 190;
 const ROOM_PANEL_SHARE = 0.56;
 
 function useHeight() {
-  const [height, setHeight] = useState(0);
-  // A hidden screen measures nothing, and should come back as it was left.
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    layout.height > 0 && setHeight(Math.round(layout.height));
-  return [height, measure] as const;
+  const [size, measuring] = useSize();
+  return [size?.height ?? 0, measuring] as const;
 }
 
 /** The map fills the screen, and everything to press sits low, under one thumb. */
@@ -54,7 +52,7 @@ export function MapScreenPhone({ view }: { view: MapView }) {
   const isMeasured = height > 0 && topHeight > 0 && dockHeight > 0;
 
   return (
-    <View onLayout={measureScreen} style={styles.fill}>
+    <View {...measureScreen} style={styles.fill}>
       {isMeasured && (
         <FloorMap
           floor={floor}
@@ -65,7 +63,7 @@ export function MapScreenPhone({ view }: { view: MapView }) {
         />
       )}
       <SchemeContext value={sceneScheme}>
-        <View onLayout={measureTop} style={[styles.top, { paddingTop: top + SPACE.md }]}>
+        <View {...measureTop} style={[styles.top, { paddingTop: top + SPACE.md }]}>
           <AlertBanner />
           {/* The plan slides under the title once it moves, so the title gives way. */}
           <View style={[styles.title, (view.isMoved || !!roomKey) && styles.faded]}>
@@ -94,7 +92,7 @@ export function MapScreenPhone({ view }: { view: MapView }) {
           isRaised={isDockRaised}
           onRaisedChange={setIsDockRaised}
         >
-          <View onLayout={measureDock} style={styles.dock}>
+          <View {...measureDock} style={styles.dock}>
             <DayRibbon />
             <MapTabs />
             {tab !== 'ai' && <TabTools floor={floor} />}

@@ -1,0 +1,1 @@
+export { useSize, type Size } from './useSize';
