@@ -1,4 +1,5 @@
-import { SPACE, TOUCH_TARGET } from '@/theme';
+import type { Bounds } from '@/domain/geometry/geometry.typings';
+import { SPACE } from '@/theme';
 
 import type { Size } from '../useMeasure';
 import type { Frame } from './camera';
@@ -19,22 +20,30 @@ interface Overlays {
   isWide: boolean;
   /** A room's details are open, in place of the dock. */
   hasRoom: boolean;
+  /** Several floors show, each with its label at the left. */
+  hasFloorLabels: boolean;
 }
 
+const FLOOR_LABEL_WIDTH = 110;
+
 /** The part of the screen that the controls leave to the house. */
-export function getFrame({ screen, header, dock, sideWidth, isWide, hasRoom }: Overlays): Frame {
+export function getFrame(overlays: Overlays): Frame {
+  const { screen, header, dock, sideWidth, isWide, hasRoom, hasFloorLabels } = overlays;
   const margin = isWide ? SPACE.xl : SPACE.ms;
-  const open = {
-    ...screen,
-    top: header.height + SPACE.md,
-    bottom: margin,
-    left: margin,
-    right: margin,
-  };
-  if (isWide && hasRoom) return { ...open, right: sideWidth + margin };
-  if (isWide) return { ...open, top: open.top - TOUCH_TARGET / 2, left: dock?.width ?? margin };
-  return {
-    ...open,
-    bottom: (hasRoom ? screen.height * ROOM_PANEL_SHARE : (dock?.height ?? 0)) + margin,
-  };
+  const top = header.height + SPACE.md;
+  const open = { ...screen, top, bottom: margin, left: margin, right: margin };
+  if (!isWide) {
+    const covered = hasRoom ? screen.height * ROOM_PANEL_SHARE : (dock?.height ?? 0);
+    return { ...open, bottom: covered + margin };
+  }
+  if (hasRoom) return { ...open, right: sideWidth + margin };
+  return { ...open, left: (dock?.width ?? margin) + (hasFloorLabels ? FLOOR_LABEL_WIDTH : 0) };
+}
+
+/** The panel that lies over a side of a wide screen. */
+export function listCovered({ screen, dock, sideWidth, isWide, hasRoom }: Overlays): Bounds[] {
+  if (!isWide) return [];
+  if (hasRoom)
+    return [{ x: screen.width - sideWidth, y: 0, width: sideWidth, height: screen.height }];
+  return dock ? [{ ...dock, x: 0, y: screen.height - dock.height }] : [];
 }

@@ -55,6 +55,8 @@ function getWanted({ pin, size }: BoardLabel, lens: Lens, area: Bounds, shelves:
 export class LabelBoard {
   private readonly corners = new Map<BoardLabel, Point | null | undefined>();
 
+  private covered: readonly Bounds[] = [];
+
   constructor(private readonly onChange: () => void) {}
 
   /** Returns the way to take it off again. */
@@ -65,6 +67,12 @@ export class LabelBoard {
       this.corners.delete(label);
       this.onChange();
     };
+  }
+
+  /** The parts of the canvas that panels lie over, which labels keep out of. */
+  setCovered(covered: readonly Bounds[]): void {
+    this.covered = covered;
+    this.onChange();
   }
 
   layOut(lens: Lens, frame: Frame, shelves: readonly Shelf[]): void {
@@ -81,6 +89,7 @@ export class LabelBoard {
     const places = placeLabels(
       labels.map((label) => getWanted(label, lens, area, shelves)),
       area,
+      this.covered,
     );
     labels.forEach((label, index) => {
       const place = places[index];

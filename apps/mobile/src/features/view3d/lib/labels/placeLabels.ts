@@ -43,8 +43,12 @@ function findPlace(wanted: Bounds, area: Bounds, taken: readonly Bounds[]): Boun
 }
 
 /** Earlier labels win. A later one slides a little to clear them, or else is hidden: null. */
-export function placeLabels(wanted: readonly (Bounds | null)[], area: Bounds): (Bounds | null)[] {
-  const taken: Bounds[] = [];
+export function placeLabels(
+  wanted: readonly (Bounds | null)[],
+  area: Bounds,
+  covered: readonly Bounds[] = [],
+): (Bounds | null)[] {
+  const taken = [...covered];
   return wanted.map((box) => {
     const place = box && findPlace(box, area, taken);
     if (place) taken.push(place);

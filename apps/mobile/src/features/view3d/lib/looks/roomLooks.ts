@@ -16,11 +16,10 @@ function getComfortLook({ id, kind }: Room, scenery: Scenery): Look {
 
 function getSecurityLook(states: readonly GuardState[], scenery: Scenery): Look {
   const { faded, motion } = getHouseColors(scenery);
-  const { alert, floor } = PLAN_COLORS[scenery.scheme];
+  const { alert } = PLAN_COLORS[scenery.scheme];
   if (states.some(({ status }) => status === 'alert')) return { color: alert, glow: 0.4 };
   const strength = Math.max(0, ...states.map((state) => state.motion));
-  const plain = scenery.scheme === 'dark' ? floor : faded;
-  return { color: strength > 0 ? mixColors(plain, motion, 0.6 * strength) : plain };
+  return { color: strength > 0 ? mixColors(faded, motion, 0.6 * strength) : faded };
 }
 
 /** `states` are those of the guards in and around the room. */

@@ -13,7 +13,7 @@ const SASH_M = 0.045;
 const SINGLE_LEAF_M = 1.2;
 const LONGEST_LEAF_M = 1;
 const DOOR_SWING = 1.3;
-const WINDOW_SWING = 0.85;
+const WINDOW_SWING = 0.7;
 
 interface Leaf extends Segment {
   move?: Move;

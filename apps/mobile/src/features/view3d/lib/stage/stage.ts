@@ -19,6 +19,7 @@ export interface Subject {
 }
 
 const SHELF_EASE_S = 0.14;
+const ENTRY_TURN = 0.25;
 /** Steep enough to see over the walls around a room. */
 const ROOM_PITCH = 0.95;
 
@@ -125,14 +126,27 @@ export class Stage {
     this.steer((rig) => rig.flyTo(pose));
   }
 
-  /** Moves everything on, labels included. The first step, and an endless one, arrive at once. */
-  step(elapsed: number): { lens: Lens; isMoving: boolean } {
-    const seconds = this.hasStarted ? elapsed : Infinity;
-    this.hasStarted = true;
+  /** Moves everything on, labels included. An endless step arrives at once. */
+  step(seconds: number): { lens: Lens; isMoving: boolean } {
+    if (!this.hasStarted) this.start();
     const moves = [this.rig.step(seconds), this.looks.step(seconds), this.stepShelves(seconds)];
     const lens = this.rig.getLens();
     this.labels.layOut(lens, this.rig.frame, this.shelves);
     return { lens, isMoving: moves.includes(true) };
+  }
+
+  /** Everything starts in place but the camera, which turns in from a view of the whole house. */
+  private start(): void {
+    const { rig, extent } = this;
+    this.hasStarted = true;
+    rig.step(Infinity);
+    this.looks.step(Infinity);
+    this.stepShelves(Infinity);
+    if (this.isFree || extent.length === 0) return;
+    Object.assign(
+      rig.pose,
+      fitPose(extent, rig.goal.yaw + ENTRY_TURN, rig.goal.pitch, rig.goalFrame),
+    );
   }
 
   private stepShelves(seconds: number): boolean {

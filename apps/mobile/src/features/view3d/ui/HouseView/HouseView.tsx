@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,15 +9,14 @@ import { useBackPress } from '@/hooks/useBackPress';
 import { useFloorInView } from '@/hooks/useFloorInView';
 import { useAccessoryIds, useDirectory, usePlan } from '@/hooks/useHome';
 import { useSession } from '@/hooks/useSession';
-import { PALETTES, SchemeContext, SPACE, useLayout } from '@/theme';
+import { PALETTES, SchemeContext, SPACE } from '@/theme';
 import { WhileInFront } from '@/ui/WhileInFront';
 
-import { getFrame } from '../../lib/camera/getFrame';
+import { useFraming } from '../../lib/camera/useFraming';
 import { isWatched, listGuards } from '../../lib/security/guards';
 import { useShowDevice } from '../../lib/security/useShowDevice';
 import { useOutdoors } from '../../lib/stage/useOutdoors';
 import { useStage } from '../../lib/stage/useStage';
-import { useMeasure } from '../../lib/useMeasure';
 import { showOverview, useViewStore } from '../../lib/viewStore';
 import { CameraTools } from '../CameraTools';
 import { HouseLayers } from '../HouseLayers';
@@ -51,19 +50,8 @@ export function HouseView() {
   useBackPress(hasRoom || subject ? showOverview : null);
 
   const insets = useSafeAreaInsets();
-  const isWide = useLayout().hasSidePanel;
-  const [screen, measureScreen] = useMeasure();
-  const [header, measureHeader] = useMeasure();
-  const [dock, measureDock] = useMeasure();
-  const [side, measureSide] = useMeasure();
-  const sideWidth = isWide && hasRoom ? (side?.width ?? 0) : 0;
-  const frame = useMemo(
-    () => screen && header && getFrame({ screen, header, dock, sideWidth, isWide, hasRoom }),
-    [screen, header, dock, sideWidth, isWide, hasRoom],
-  );
-  useLayoutEffect(() => {
-    if (frame) stage.setFrame(frame);
-  }, [stage, frame]);
+  const { screen, isWide, sideWidth, measureScreen, measureHeader, measureDock, measureSide } =
+    useFraming(stage, hasRoom, storeys.length > 1);
 
   const sides = { paddingLeft: insets.left + SPACE.ms, paddingRight: insets.right + SPACE.ms };
   const tools = <CameraTools stage={stage} arrangement={arrangement} />;
@@ -77,7 +65,7 @@ export function HouseView() {
         {/* Behind another screen it keeps its stage, and gives the GPU back. */}
         <WhileInFront>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {frame && (
+          {screen && (
             <Orbiter stage={stage}>
               <HouseLayers stage={stage} storeys={storeys} guards={guards} />
             </Orbiter>
