@@ -33,6 +33,7 @@ export const editor = {
     room: 'Drag the room, a corner or a side. Tap a side’s dot to add a corner.',
     wallEnds: 'Drag the wall, or one of its ends.',
   },
+  saveAndPlace: 'Save and place devices',
   finish: 'Finish the room',
   startOver: 'Start over',
   problem: {
@@ -94,6 +95,7 @@ export const editor = {
     message: 'Your changes to the plan will be lost.',
     confirm: 'Discard changes',
   },
+  draftBehind: 'The saved plan has newer changes, which saving this drawing would replace.',
   unfinished: 'Finish the room you are drawing, or start over, before you save.',
   restored: 'Your unsaved drawing is back. Undo returns to the saved plan.',
 };

@@ -1,5 +1,6 @@
 export const placement = {
   title: 'Place devices',
+  heading: 'Place devices',
   step: 'Step {{position}} of {{total}}',
   roomless: 'Without a room',
   progress: '{{placed}} of {{total}} placed',

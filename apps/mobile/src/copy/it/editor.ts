@@ -36,6 +36,7 @@ export const editor: typeof english = {
     room: 'Trascina la stanza, un angolo o un lato. Tocca il punto su un lato per aggiungere un angolo.',
     wallEnds: 'Trascina il muro o una sua estremità.',
   },
+  saveAndPlace: 'Salva e posiziona i dispositivi',
   finish: 'Chiudi la stanza',
   startOver: 'Ricomincia',
   problem: {
@@ -97,6 +98,7 @@ export const editor: typeof english = {
     message: 'Le modifiche alla pianta andranno perse.',
     confirm: 'Scarta le modifiche',
   },
+  draftBehind: 'La pianta salvata ha modifiche più recenti, che questo disegno sostituirebbe.',
   unfinished: 'Prima di salvare chiudi la stanza che stai disegnando, oppure ricomincia.',
   restored: 'Il disegno non salvato è tornato. Con Annulla torni alla pianta salvata.',
 };

@@ -2,6 +2,7 @@ import type { placement as english } from '../en/placement';
 
 export const placement: typeof english = {
   title: 'Posiziona i dispositivi',
+  heading: 'Posiziona',
   step: 'Passo {{position}} di {{total}}',
   roomless: 'Senza stanza',
   progress: '{{placed}} su {{total}} posizionati',

@@ -64,7 +64,7 @@ export interface OpeningGeometry {
   thickness: number;
   /** Unit vector out of the building, or null in an inner wall. */
   outward: Point | null;
-  /** The rooms on its sides. */
+  /** The rooms on its sides, first the one to the right of the way from `a` to `b`. */
   roomIds: string[];
 }
 

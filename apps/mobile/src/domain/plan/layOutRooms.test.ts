@@ -27,7 +27,9 @@ import { findOutlineProblem } from './validateRoom';
 
 const forAnyHome = (check: (plan: Floorplan, home: LayoutRequest) => void) =>
   fc.assert(
-    fc.property(anyHome, (home) => check(layOutRooms(home), home)), { ...SEEDED, numRuns: 30 });
+    fc.property(anyHome, (home) => check(layOutRooms(home), home)),
+    { ...SEEDED, numRuns: 30 },
+  );
 
 const floorsOf = (plan: Floorplan) => plan.floors.map(({ level }) => deriveFloor(plan, level));
 
@@ -76,7 +78,7 @@ describe('layOutRooms', () => {
         const others = plan.placements.filter(
           (other) => other !== spot && other.floorLevel === spot.floorLevel,
         );
-        expect(Math.min(...others.map((other) => distance(other, spot)))).toBeGreaterThan(1);
+        expect(Math.min(...others.map((other) => distance(other, spot)))).toBeGreaterThan(1.2);
       }
     });
   });

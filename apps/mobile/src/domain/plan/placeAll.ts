@@ -2,7 +2,7 @@ import { ACCESSORY_TYPES, type AccessoryInfo } from '../accessory/accessory.typi
 import { boundsAround, boundsOf, padBounds } from '../geometry/bounds';
 import { indexByBox } from '../geometry/boxIndex';
 import { deriveFloor } from '../geometry/deriveFloor';
-import type { FloorGeometry } from '../geometry/geometry.typings';
+import type { FloorGeometry, RoomGeometry } from '../geometry/geometry.typings';
 import type { NewId } from './createEmptyPlan';
 import { groupBy } from './groupBy';
 import { listUnplaced } from './listUnplaced';
@@ -45,8 +45,11 @@ function placeOnFloor(
   const searchShown = indexByBox(shown, (spot) => boundsAround(spot, 0));
   const searchOpenings = indexByBox(floor.openings, ({ a, b }) => boundsOf([a, b]));
 
-  // Smallest first: a small room's only door is its own, not the hall's.
-  return [...floor.rooms].reverse().flatMap((room) => {
+  // A small room's only door is its own, not the hall's, and a garden door is the house's.
+  const isUnwalled = ({ room }: RoomGeometry) => Number(room.kind !== 'indoor');
+  const rooms = [...floor.rooms].sort((p, q) => isUnwalled(p) - isUnwalled(q) || p.area - q.area);
+
+  return rooms.flatMap((room) => {
     const roomId = room.room.id;
     const accessories = byRoomId.get(roomId)?.sort(byTypeAndName);
     if (!accessories) return [];

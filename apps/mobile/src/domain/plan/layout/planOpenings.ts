@@ -135,7 +135,7 @@ export function planOpenings(cells: Cell[], isEntryFloor: boolean): OpeningSketc
     const hasGarageDoor = cell.use === 'garage' && outer.length > 0;
     provide('garage', Math.max(countWanted(cell.accessories, 'garage'), hasGarageDoor ? 1 : 0));
     const ownDoors = PRIVATE.includes(cell.use) ? sides.filter((side) => booked.has(side)) : [];
-    const doors = count([...new Set([...outer, ...ownDoors])], 'door');
+    const doors = isIndoors(cell) ? count([...new Set([...outer, ...ownDoors])], 'door') : 0;
     provide('door', countWanted(cell.accessories, 'door') - doors);
     if (isIndoors(cell) && cell.use !== 'garage') {
       for (const side of outer) {

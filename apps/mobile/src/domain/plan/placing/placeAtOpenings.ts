@@ -50,7 +50,7 @@ function findSpotBeside(opening: OpeningGeometry, room: RoomGeometry, taken: Poi
     )
     .map((point) => ({ point, gap: gapAt(point) }))
     .sort((p, q) => q.gap - p.gap);
-  return best && best.gap > MARKER_M * 0.8 ? roundPoint(best.point) : null;
+  return best && best.gap > MARKER_M * 0.95 ? roundPoint(best.point) : null;
 }
 
 function countSharedWords(name: string, other: string): number {
@@ -91,7 +91,9 @@ export function placeAtOpenings(
     const rate = ({ opening, outward, roomIds }: OpeningGeometry) => {
       const partner = names.get(holders.get(opening.id)?.contactId ?? '');
       const likeness = partner ? countSharedWords(accessory.name, partner) : 0;
-      const exposure = (outward ? 10 : 0) - roomIds.length / 10;
+      // The first room is the one that an unflipped door opens into.
+      const exposure =
+        (outward ? 10 : 0) - roomIds.length / 10 - roomIds.indexOf(room.room.id) / 20;
       // A blind goes where it need not share the spot with a sensor.
       return exposure + (role === 'shade' ? -Number(partner !== undefined) : likeness);
     };

@@ -33,6 +33,8 @@ export function createEditor(saved: Floorplan) {
     /** Apart from the rest, so that a drag redraws only its own outline. */
     preview: createStore<DragPreview | null>(() => null),
     restoredDraft: draft,
+    /** The saved plan changed after that draft was begun, so saving the draft would undo that. */
+    isDraftBehind: draft !== null && saved.updatedAt > draft.plan.updatedAt,
     act,
     /** One step that changes the plan. */
     edit: (change: (plan: Floorplan) => Floorplan) =>

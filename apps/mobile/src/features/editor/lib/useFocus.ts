@@ -6,7 +6,7 @@ import type { Bounds } from '@/domain/geometry/geometry.typings';
 import type { Floorplan } from '@/domain/plan/plan.schema';
 
 const BLANK_GRID = { x: 0, y: 0, width: 12, height: 10 };
-const MARGIN_M = 1;
+const MARGIN_M = 1.25;
 
 function findFocus(plan: Floorplan, level: number): Bounds {
   const drawn = [level, level - 1, level + 1]

@@ -45,7 +45,7 @@ export function useSave() {
   const { accessories } = useDirectory();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function save() {
+  async function save(mustPlace: boolean) {
     const { history, sketch, level } = editor.state.getState();
     if (sketch.length > 1) {
       showToast({ text: t('editor.unfinished'), isProblem: true });
@@ -62,7 +62,7 @@ export function useSave() {
     await Promise.all([editor.close(), useMapStore.save({ floorLevel: level })]);
 
     const isWaiting = listUnplaced(plan, accessories).some(({ traits }) => !traits.auxiliary);
-    if (plan.rooms.length > 0 && (isFirstPlan || isWaiting)) {
+    if (plan.rooms.length > 0 && (mustPlace || isWaiting)) {
       router.replace('/placement');
       return;
     }
@@ -70,5 +70,5 @@ export function useSave() {
     goBack();
   }
 
-  return { isBusy, save: () => void save() };
+  return { isBusy, save: () => void save(isFirstPlan), saveAndPlace: () => void save(true) };
 }

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm, borderTopWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field },
   grip: { width: TOUCH_TARGET, height: 56, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1, minHeight: 56, justifyContent: 'center', paddingLeft: SPACE.xs },
+  words: { flex: 1, minHeight: 56, justifyContent: 'center', padding: SPACE.xs },
   rowButton: { paddingHorizontal: SPACE.sm },
   dot: {
     width: DOT_SIZE,

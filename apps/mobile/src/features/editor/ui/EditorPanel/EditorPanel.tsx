@@ -40,7 +40,7 @@ function Contents() {
 /** The tools, and the controls of the selected thing or else of the tool in use. */
 export function EditorPanel() {
   const { t } = useFormat();
-  const { restoredDraft } = useEditor();
+  const { restoredDraft, isDraftBehind } = useEditor();
   const { history, selection, tool } = useEditorState();
   return (
     <>
@@ -56,6 +56,7 @@ export function EditorPanel() {
             icon="history"
             tint="accent"
             text={t('editor.restored')}
+            detail={isDraftBehind ? t('editor.draftBehind') : undefined}
           />
         )}
         <Contents />

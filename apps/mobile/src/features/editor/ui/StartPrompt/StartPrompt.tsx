@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 
-import { getPlan, replaceDraft } from '@/domain/editor/editorState';
-import { ImportSheet, useImport } from '@/features/planFile';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
 import { useAutoLayout } from '../../lib/useAutoLayout';
 import { useEditor, useEditorState } from '../../lib/useEditor';
+import { ImportButton } from '../ImportButton';
 
 /** The three ways to a first plan. */
 export function StartPrompt() {
@@ -15,7 +14,6 @@ export function StartPrompt() {
   const editor = useEditor();
   const state = useEditorState();
   const layout = useAutoLayout(() => void editor.close());
-  const { chosen, pick, close } = useImport();
   const hint = state.tool === 'polygon' ? 'editor.hint.polygon' : 'editor.start.message';
   return (
     <>
@@ -33,22 +31,7 @@ export function StartPrompt() {
         isBusy={layout.isBusy}
         onPress={layout.start}
       />
-      <Button
-        testID="plan-import"
-        icon="file-import-outline"
-        label={t('planFile.import')}
-        onPress={pick}
-      />
-      {chosen && (
-        <ImportSheet
-          chosen={chosen}
-          current={getPlan(state)}
-          onConfirm={({ plan, settings }) =>
-            editor.act((now) => replaceDraft(now, { plan, settings }))
-          }
-          onClose={close}
-        />
-      )}
+      <ImportButton />
     </>
   );
 }

@@ -8,13 +8,16 @@ import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
 
 import { useEditor, useEditorState } from '../../lib/useEditor';
+import { useSave } from '../../lib/useLeaving';
 import { styles } from '../editor.styles';
+import { ImportButton } from '../ImportButton';
 
 /** How the tool in use works, and its choices. */
 export function ToolPanel() {
   const { t } = useFormat();
   const { act } = useEditor();
   const state = useEditorState();
+  const { saveAndPlace } = useSave();
   const { tool, sketch, level } = state;
   const rooms = getPlan(state).rooms.filter((room) => room.floorLevel === level);
   return (
@@ -54,6 +57,17 @@ export function ToolPanel() {
           value={undefined}
           onChange={(id) => act((now) => select(now, { part: 'rooms', id }))}
         />
+      )}
+      {tool === 'select' && (
+        <>
+          <Button
+            testID="editor-place"
+            icon="map-marker-outline"
+            label={t(state.history.past.length > 0 ? 'editor.saveAndPlace' : 'placement.title')}
+            onPress={saveAndPlace}
+          />
+          <ImportButton />
+        </>
       )}
     </>
   );

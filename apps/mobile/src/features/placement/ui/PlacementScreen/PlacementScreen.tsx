@@ -70,7 +70,7 @@ function GuidedPlacement() {
     >
       <Workbench
         testID="placement"
-        title={t('placement.title')}
+        title={t('placement.heading')}
         caption={t('placement.step', { position: flow.index + 1, total: flow.stepCount })}
         onBack={() => goBack()}
         action={
