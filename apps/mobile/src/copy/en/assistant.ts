@@ -58,7 +58,8 @@ export const assistant = {
     saved: 'AI provider saved',
     plain: {
       title: 'Send without encryption?',
-      message: '{{address}} is on the internet and uses http. Others could read your key and the summary of your home.',
+      message:
+        '{{address}} is on the internet and uses http. Others could read your key and the summary of your home.',
       confirm: 'Use it anyway',
     },
     problem: {

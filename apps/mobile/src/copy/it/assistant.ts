@@ -28,8 +28,10 @@ export const assistant: typeof english = {
     hint: 'Non parte nulla finché non confermi.',
     notConnected: 'La casa non è connessa, quindi non c’è nulla da esaminare.',
     clear: 'Cancella la conversazione',
-    dropped_one: '{{count}} proposta è stata scartata: in casa non c’è quel dispositivo o quella funzione.',
-    dropped_other: '{{count}} proposte sono state scartate: in casa non ci sono quei dispositivi o quelle funzioni.',
+    dropped_one:
+      '{{count}} proposta è stata scartata: in casa non c’è quel dispositivo o quella funzione.',
+    dropped_other:
+      '{{count}} proposte sono state scartate: in casa non ci sono quei dispositivi o quelle funzioni.',
   },
   failure: {
     title: 'Nessuna risposta, e nulla è cambiato',
@@ -60,7 +62,8 @@ export const assistant: typeof english = {
     saved: 'Fornitore di IA salvato',
     plain: {
       title: 'Inviare senza cifratura?',
-      message: '{{address}} è su internet e usa http. Altri potrebbero leggere la chiave e il riepilogo della casa.',
+      message:
+        '{{address}} è su internet e usa http. Altri potrebbero leggere la chiave e il riepilogo della casa.',
       confirm: 'Usa comunque',
     },
     problem: {

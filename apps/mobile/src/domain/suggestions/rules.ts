@@ -72,7 +72,9 @@ export function suggestForNights(
 ): Suggestion[] {
   const covered = new Set(automations.flatMap(listSwitchedOffAtNight));
   return lights
-    .filter(({ accessoryId, nights }) => nights.length >= NIGHTS_OF_A_HABIT && !covered.has(accessoryId))
+    .filter(
+      ({ accessoryId, nights }) => nights.length >= NIGHTS_OF_A_HABIT && !covered.has(accessoryId),
+    )
     .map(({ accessoryId, nights }) => {
       const action = { accessoryId, state: { on: false } };
       const evidence = { rule: 'nightLight', nights } as const;

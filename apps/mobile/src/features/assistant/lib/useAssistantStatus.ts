@@ -12,7 +12,9 @@ export function useAssistantStatus(): StatusLine {
   const isSetUp = useAiClient() !== null;
   const isOnline = useIsOnline();
   const now = useNow();
-  const count = useSuggestionStore(({ ledger }) => ledger.filter((it) => isPending(it, now)).length);
+  const count = useSuggestionStore(
+    ({ ledger }) => ledger.filter((it) => isPending(it, now)).length,
+  );
   if (!isSetUp) return { text: t('assistant.status.off'), tone: 'muted' };
   if (!isOnline) return { text: t('assistant.status.offline'), tone: 'muted' };
   if (count === 0) return { text: t('assistant.status.ready'), tone: 'muted' };

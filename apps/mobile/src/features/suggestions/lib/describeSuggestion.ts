@@ -24,7 +24,8 @@ function describeAction(name: string, change: StateChange, format: Format): stri
   if (on !== undefined && Object.keys(change).length === 1) {
     return t(on ? 'insights.action.turnOn' : 'insights.action.turnOff', { name });
   }
-  if (open !== undefined) return t(open ? 'insights.action.open' : 'insights.action.close', { name });
+  if (open !== undefined)
+    return t(open ? 'insights.action.open' : 'insights.action.close', { name });
   if (locked !== undefined) {
     return t(locked ? 'insights.action.lock' : 'insights.action.unlock', { name });
   }

@@ -21,7 +21,10 @@ export function useSuggestion(suggestion: Suggestion) {
   const { action, evidence, roomKey, source } = suggestion;
   const room = useHomeRooms().byKey.get(roomKey ?? '')?.name;
   const name = useDirectory().byId.get(action?.accessoryId ?? '')?.name;
-  const names = { room: room ?? t('insights.unknownRoom'), accessory: name ?? t('insights.unknownDevice') };
+  const names = {
+    room: room ?? t('insights.unknownRoom'),
+    accessory: name ?? t('insights.unknownDevice'),
+  };
 
   const answer = (status: Answer) =>
     void useSuggestionStore.save(({ ledger }) => ({

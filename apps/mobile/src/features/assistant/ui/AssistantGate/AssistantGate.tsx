@@ -39,5 +39,7 @@ export function AssistantGate({ children }: { children: ReactNode }) {
     );
   }
   if (isOnline) return children;
-  return <Banner testID="ai-offline" icon="wifi-off" tint="warning" text={t('assistant.offline')} />;
+  return (
+    <Banner testID="ai-offline" icon="wifi-off" tint="warning" text={t('assistant.offline')} />
+  );
 }

@@ -66,7 +66,11 @@ export function SuggestionPins({ frame, floorLevel }: SuggestionPinsProps) {
         );
       })}
       {offered && (
-        <Sheet testID="room-suggestions" title={byKey.get(openKey ?? '')?.name ?? ''} onClose={close}>
+        <Sheet
+          testID="room-suggestions"
+          title={byKey.get(openKey ?? '')?.name ?? ''}
+          onClose={close}
+        >
           {offered.map((suggestion) => (
             <SuggestionCard key={suggestion.id} suggestion={suggestion} onLeave={close} />
           ))}
