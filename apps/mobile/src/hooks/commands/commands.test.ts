@@ -92,7 +92,7 @@ test('a code goes to the platform and not to the log', async () => {
   void home.send('alarm', { alarm: 'disarmed' });
   expect(home.setState).not.toHaveBeenCalled();
   prompts().questions[0]?.answer({ code: '4711' });
-  await pass(0);
+  await pass(100);
   expect(home.setState).toHaveBeenCalledWith('alarm', { alarm: 'disarmed' }, '4711');
   const [[entry] = []] = jest.mocked(logCommands).mock.calls[0] ?? [];
   expect(JSON.stringify({ ...entry, at: 0 })).not.toContain('4711');

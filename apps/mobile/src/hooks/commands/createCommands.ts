@@ -10,7 +10,7 @@ import { logCommands, logFailures } from '@/store/commandLogStore';
 import { useMapFocusStore } from '@/store/mapStore';
 import { ask, openControls, showToast } from '@/store/promptStore';
 
-import type { LiveAccessories } from '../live/liveAccessories';
+import { AFTER_PAINT_MS, type LiveAccessories } from '../live/liveAccessories';
 import { newId } from '../newId';
 import { getCommandQuestion, getSceneQuestion } from './commandQuestions';
 import type { CommandFailure, CommandTracker } from './commandTracker';
@@ -53,6 +53,8 @@ export function createCommands(
     const outcomes = actions.map(({ accessoryId, state }) =>
       tracker.send(accessoryId, state, code),
     );
+    // The ribbon redraws for the log, and must not hold up the lamp.
+    await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT_MS));
     const entries = actions.map(({ accessoryId, state }) => {
       return { id: newId(), accessoryId, change: state, at, source };
     });

@@ -41,9 +41,23 @@ export interface Format extends FormatSettings {
   floorName(floor: Floor): string;
 }
 
+/** A busy home asks for the same few texts hundreds of times a second. */
+function rememberTexts(translate: TFunction): TFunction {
+  const texts = new Map<string, string>();
+  const loose = translate as unknown as (key: string, values?: object) => string;
+  function remembering(key: string, values?: { count?: number }) {
+    // Texts that hold names are too many to keep.
+    if (values && Object.keys(values).some((name) => name !== 'count')) return loose(key, values);
+    const id = `${key} ${values?.count}`;
+    if (!texts.has(id)) texts.set(id, loose(key, values));
+    return texts.get(id);
+  }
+  return remembering as unknown as TFunction;
+}
+
 export function createFormat(settings: FormatSettings): Format {
   const { language, unit, timeZone } = settings;
-  const t = i18n.getFixedT(language);
+  const t = rememberTexts(i18n.getFixedT(language));
   const numberFormats: Intl.NumberFormat[] = [];
   const timePattern = settings.uses24Hours || language === 'it' ? 'HH:mm' : 'h:mm A';
 

@@ -39,3 +39,14 @@ test('nothing is known while the link is down, and all is on its return', () => 
   live.setLinked(true);
   expect(live.getAll(['a', 'b'])).toEqual([lamp('a', 30), lamp('b', 1)]);
 });
+
+test('a tap reaches its own marker at once, and summaries just after', () => {
+  const { live, onA } = watch();
+  const onSummary = jest.fn();
+  live.subscribeSummary(['a', 'b'], onSummary);
+  live.setPending('a', [{ on: false }]);
+  live.setPending('b', [{ on: false }]);
+  expect([onA.mock.calls.length, onSummary.mock.calls.length]).toEqual([1, 0]);
+  jest.advanceTimersByTime(50);
+  expect(onSummary).toHaveBeenCalledTimes(1);
+});

@@ -3,6 +3,9 @@ import { guardsHome } from '@/domain/accessory/accessoryRules';
 import { applyChange } from '@/domain/accessory/stateChange';
 import type { Unsubscribe } from '@/domain/platform/platform.typings';
 
+import { ListenerIndex } from './listenerIndex';
+import { Pacer } from './pacer';
+
 export interface LiveAccessory extends Accessory {
   /**
    * The latest command that the platform has yet to confirm. `state` already shows its result,
@@ -11,8 +14,8 @@ export interface LiveAccessory extends Accessory {
   pending?: StateChange;
 }
 
-const FIRST_BATCH_MS = 100;
-const LONGEST_BATCH_MS = 250;
+/** Long enough for a tap's own result to be painted first. */
+export const AFTER_PAINT_MS = 30;
 
 /** The one mirror of the platform's states, with the user's unconfirmed commands laid over it. */
 export class LiveAccessories {
@@ -22,9 +25,11 @@ export class LiveAccessories {
   private reported = new Map<string, Accessory>();
   private readonly pending = new Map<string, StateChange[]>();
   private readonly shown = new Map<string, LiveAccessory>();
-  private readonly listeners = new Map<string, Set<() => void>>();
   private readonly waiting = new Set<string>();
-  private batchTimer: ReturnType<typeof setTimeout> | null = null;
+  private readonly devices = new ListenerIndex();
+  private readonly summaries = new ListenerIndex();
+  private readonly devicePacer = new Pacer(() => this.publishWaiting(), 100, 250);
+  private readonly summaryPacer = new Pacer(() => this.summaries.flush(), 100, 750);
   private isLinked = false;
 
   /** As screens show it. While the link is down, nothing is known. */
@@ -40,17 +45,19 @@ export class LiveAccessories {
   }
 
   subscribe(ids: readonly string[], listener: () => void): Unsubscribe {
-    for (const id of ids) {
-      this.listeners.set(id, (this.listeners.get(id) ?? new Set()).add(listener));
-    }
-    return () => ids.forEach((id) => this.listeners.get(id)?.delete(listener));
+    return this.devices.subscribe(ids, listener);
+  }
+
+  /** For counts and sentences, which can follow a tap by a frame and a storm by a moment. */
+  subscribeSummary(ids: readonly string[], listener: () => void): Unsubscribe {
+    return this.summaries.subscribe(ids, listener);
   }
 
   /** A lone change shows at once. Those on its heels are batched, the longer the busier it gets. */
   receive(accessory: Accessory): void {
     this.reported.set(accessory.id, accessory);
     this.waiting.add(accessory.id);
-    if (this.batchTimer === null) this.publishBatch(FIRST_BATCH_MS);
+    this.devicePacer.request();
   }
 
   replaceAll(accessories: Accessory[]): void {
@@ -58,6 +65,7 @@ export class LiveAccessories {
     this.reported = new Map(accessories.map((accessory) => [accessory.id, accessory]));
     const ids = new Set([...before.keys(), ...this.reported.keys()]);
     this.publish([...ids].filter((id) => before.get(id) !== this.reported.get(id)));
+    this.summaries.flush();
   }
 
   /** The user's own commands never wait for a batch. */
@@ -65,39 +73,37 @@ export class LiveAccessories {
     if (changes.length > 0) this.pending.set(id, changes);
     else this.pending.delete(id);
     this.publish([id]);
+    this.summaryPacer.requestIn(AFTER_PAINT_MS);
   }
 
   setLinked(isLinked: boolean): void {
     if (this.isLinked === isLinked) return;
     this.isLinked = isLinked;
     this.publish(this.reported.keys());
+    this.summaries.flush();
   }
 
   close(): void {
-    if (this.batchTimer !== null) clearTimeout(this.batchTimer);
+    this.devicePacer.stop();
+    this.summaryPacer.stop();
   }
 
-  private publishBatch(nextMs: number): void {
-    this.batchTimer = null;
-    if (this.waiting.size === 0) return;
-    this.batchTimer = setTimeout(
-      () => this.publishBatch(Math.min(nextMs * 1.5, LONGEST_BATCH_MS)),
-      nextMs,
-    );
+  private publishWaiting(): void {
     this.publish([...this.waiting]);
+    this.summaryPacer.request();
   }
 
   private publish(ids: Iterable<string>): void {
-    const affected = new Set<() => void>();
     for (const id of ids) {
       this.waiting.delete(id);
       const reported = this.reported.get(id);
       if (reported) this.shown.set(id, this.present(reported));
       else this.shown.delete(id);
-      this.listeners.get(id)?.forEach((listener) => affected.add(listener));
+      this.devices.mark(id);
+      this.summaries.mark(id);
     }
     this.version += 1;
-    affected.forEach((listener) => listener());
+    this.devices.flush();
   }
 
   private present(reported: Accessory): LiveAccessory {

@@ -30,7 +30,7 @@ export function watchSelection<T>(
     subscribe(listener: () => void) {
       isStale ||= version !== live.version;
       const markStale = (notify: () => void) =>
-        live.subscribe(ids, () => {
+        live.subscribeSummary(ids, () => {
           isStale = true;
           notify();
         });
