@@ -78,6 +78,7 @@ export async function listen({ faults, queries, configs, snapshot, onCall, act }
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Allow-Headers', 'authorization, content-type');
     if (method === 'OPTIONS') return response.end();
+    if (url === '/api/') return response.end(JSON.stringify({ message: 'API running.' }));
     const key = url.replace(/^\/api\/config\/(\w+)\/config\//, '$1/');
     const config = method === 'GET' ? configs[key] : undefined;
     response.writeHead(config ? 200 : 404, { 'Content-Type': 'application/json' });
