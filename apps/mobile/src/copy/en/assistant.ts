@@ -18,7 +18,6 @@ export const assistant = {
     leftOut: 'Further devices, not listed: {{count}}',
   },
   chat: {
-    you: 'You',
     label: 'Your message',
     send: 'Send',
     review: 'Review my home',
@@ -51,6 +50,7 @@ export const assistant = {
     key: 'Key',
     keyHint: 'If your server needs no key, type any word.',
     keyKept: 'Leave it empty to keep the saved key.',
+    rememberHint: 'A browser has no keychain. Otherwise the key lasts until this tab closes.',
     edit: 'Change',
     remove: 'Remove',
     removeTitle: 'Remove this provider?',

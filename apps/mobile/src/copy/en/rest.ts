@@ -1,1 +1,34 @@
-export const rest = {};
+export const rest = {
+  wake: 'Back to the map',
+  age: 'Updated {{age}} ago',
+  weather: {
+    sunny: 'Sunny',
+    clearNight: 'Clear',
+    partlyCloudy: 'Partly cloudy',
+    cloudy: 'Cloudy',
+    fog: 'Fog',
+    rain: 'Rain',
+    pouring: 'Heavy rain',
+    snow: 'Snow',
+    sleet: 'Sleet',
+    hail: 'Hail',
+    storm: 'Thunderstorm',
+    windy: 'Windy',
+    exceptional: 'Unusual weather',
+  },
+  settings: {
+    title: 'Rest screen',
+    caption: 'A clock for a tablet on the wall. It never starts by itself on a phone.',
+    idle: 'Start after',
+    never: 'Never',
+    nightStart: 'Dim from',
+    nightEnd: 'Dim until',
+    noNight: 'The two times are the same, so it never dims.',
+    show: 'Show it now',
+  },
+  feed: {
+    title: 'Weather',
+    caption: 'The rest screen shows one of your home’s own feeds.',
+    none: 'Your home has no weather feed. Add one in Home Assistant to see it on the rest screen.',
+  },
+};

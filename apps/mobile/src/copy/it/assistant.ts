@@ -20,7 +20,6 @@ export const assistant: typeof english = {
     leftOut: 'Altri dispositivi, non elencati: {{count}}',
   },
   chat: {
-    you: 'Tu',
     label: 'Il tuo messaggio',
     send: 'Invia',
     review: 'Esamina la casa',
@@ -55,6 +54,8 @@ export const assistant: typeof english = {
     key: 'Chiave',
     keyHint: 'Se il server non richiede una chiave, scrivi una parola qualsiasi.',
     keyKept: 'Lascia vuoto per tenere la chiave salvata.',
+    rememberHint:
+      'Il browser non ha un portachiavi. Altrimenti la chiave dura finché non chiudi la scheda.',
     edit: 'Modifica',
     remove: 'Rimuovi',
     removeTitle: 'Rimuovere questo fornitore?',

@@ -1,1 +1,2 @@
 export { IdleWatcher } from './ui/IdleWatcher';
+export { RestScreen } from './ui/RestScreen';

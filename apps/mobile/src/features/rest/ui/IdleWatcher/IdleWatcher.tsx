@@ -1,5 +1,16 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useIsSheetOpen } from '@/ui/Overlay';
+
+import { useIdleTimer } from '../../lib/useIdleTimer';
+
+/** Sees every touch on what it holds, and takes none. */
 export function IdleWatcher({ children }: { children: ReactNode }) {
-  return children;
+  const noteUse = useIdleTimer(useIsSheetOpen());
+  return (
+    <View style={{ flex: 1 }} onTouchStart={noteUse} onTouchMove={noteUse}>
+      {children}
+    </View>
+  );
 }

@@ -1,0 +1,1 @@
+export { RestScreen as default } from '@/features/rest';

@@ -1,0 +1,1 @@
+export { ChatTurn } from './ChatTurn';

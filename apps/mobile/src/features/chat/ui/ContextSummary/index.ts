@@ -1,0 +1,1 @@
+export { ContextSummary } from './ContextSummary';

@@ -1,0 +1,1 @@
+export { EnvironmentScreen } from './ui/EnvironmentScreen';

@@ -1,0 +1,2 @@
+export { InsightsFrame } from './ui/InsightsFrame';
+export { InsightsScreen } from './ui/InsightsScreen';

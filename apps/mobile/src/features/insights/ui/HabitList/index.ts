@@ -1,0 +1,1 @@
+export { HabitList } from './HabitList';

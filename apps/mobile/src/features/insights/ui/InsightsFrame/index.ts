@@ -1,0 +1,1 @@
+export { InsightsFrame } from './InsightsFrame';

@@ -1,0 +1,1 @@
+export { RestFace } from './RestFace';

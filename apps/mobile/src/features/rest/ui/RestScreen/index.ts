@@ -1,0 +1,1 @@
+export { RestScreen } from './RestScreen';

@@ -1,0 +1,1 @@
+export { RestWeather } from './RestWeather';

@@ -1,0 +1,1 @@
+export { RestSection } from './RestSection';
