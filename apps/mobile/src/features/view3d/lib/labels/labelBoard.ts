@@ -48,13 +48,14 @@ function getWanted({ pin, size }: BoardLabel, lens: Lens, area: Bounds, shelves:
   const shown = project(lens, anchor);
   if (!shown || isCovered(shelves, lens, anchor)) return null;
   const rise = pin.sits === 'above' ? size.height + 2 : size.height / 2;
-  return { ...size, x: shown.x - size.width / 2, y: shown.y - rise };
+  return { x: shown.x - size.width / 2, y: shown.y - rise, width: size.width, height: size.height };
 }
 
 /** Keeps labels over their places in the house, frame by frame and without a render. */
 export class LabelBoard {
   private readonly corners = new Map<BoardLabel, Point | null | undefined>();
 
+  private ranked: BoardLabel[] | null = null;
   private covered: readonly Bounds[] = [];
 
   constructor(private readonly onChange: () => void) {}
@@ -62,9 +63,11 @@ export class LabelBoard {
   /** Returns the way to take it off again. */
   add(label: BoardLabel): () => void {
     this.corners.set(label, undefined);
+    this.ranked = null;
     this.onChange();
     return () => {
       this.corners.delete(label);
+      this.ranked = null;
       this.onChange();
     };
   }
@@ -83,15 +86,15 @@ export class LabelBoard {
       height: frame.height - frame.top - frame.bottom + 6 * EDGE,
     };
     // Ties go by position, so that the order in which labels came decides nothing.
-    const labels = [...this.corners.keys()].sort(
+    this.ranked ??= [...this.corners.keys()].sort(
       (p, q) => q.rank - p.rank || p.pin.x - q.pin.x || p.pin.y - q.pin.y,
     );
     const places = placeLabels(
-      labels.map((label) => getWanted(label, lens, area, shelves)),
+      this.ranked.map((label) => getWanted(label, lens, area, shelves)),
       area,
       this.covered,
     );
-    labels.forEach((label, index) => {
+    this.ranked.forEach((label, index) => {
       const place = places[index];
       const corner = place ? { x: Math.round(place.x), y: Math.round(place.y) } : null;
       const last = this.corners.get(label);

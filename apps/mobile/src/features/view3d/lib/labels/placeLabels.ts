@@ -5,41 +5,50 @@ const GAP = 3;
 /** How far a label may slide from its place, against its own size, before it hides. */
 const MOST_SLIDE = { x: 0.4, y: 0.85 };
 
-const overlaps = (p: Bounds, q: Bounds) =>
-  p.x < q.x + q.width + GAP / 2 &&
-  q.x < p.x + p.width + GAP / 2 &&
-  p.y < q.y + q.height + GAP / 2 &&
-  q.y < p.y + p.height + GAP / 2;
+/** Whether a box, put at a corner, comes within a margin of another. */
+const meets = (
+  x: number,
+  y: number,
+  box: Bounds,
+  other: Bounds,
+  marginX = GAP / 2,
+  marginY = marginX,
+) =>
+  x < other.x + other.width + marginX &&
+  other.x < x + box.width + marginX &&
+  y < other.y + other.height + marginY &&
+  other.y < y + box.height + marginY;
 
-const confine = (box: Bounds, area: Bounds): Bounds => ({
-  ...box,
-  x: clamp(box.x, area.x, area.x + area.width - box.width),
-  y: clamp(box.y, area.y, area.y + area.height - box.height),
-});
+// This runs for every label in every frame, so it works on numbers and makes few objects.
+function findPlace(box: Bounds, area: Bounds, taken: readonly Bounds[]): Bounds | null {
+  const { width, height } = box;
+  const right = area.x + area.width - width;
+  const bottom = area.y + area.height - height;
+  const x = clamp(box.x, area.x, right);
+  const y = clamp(box.y, area.y, bottom);
+  if (Math.abs(x - box.x) > width * 0.6 || Math.abs(y - box.y) > height) return null;
 
-function findPlace(wanted: Bounds, area: Bounds, taken: readonly Bounds[]): Bounds | null {
-  const box = confine(wanted, area);
-  if (Math.abs(box.x - wanted.x) > box.width * 0.6 || Math.abs(box.y - wanted.y) > box.height) {
-    return null;
+  const reachX = width * MOST_SLIDE.x;
+  const reachY = height * MOST_SLIDE.y;
+  const near = taken.filter((other) => meets(x, y, box, other, reachX + GAP, reachY + GAP));
+  let best: Bounds | null = null;
+  let leastSlide = 1;
+  function consider(left: number, top: number) {
+    const slide = Math.abs(left - x) / reachX + Math.abs(top - y) / reachY;
+    if (slide > leastSlide || left < area.x || left > right || top < area.y || top > bottom) return;
+    if (near.some((other) => meets(left, top, box, other))) return;
+    best = { x: left, y: top, width, height };
+    leastSlide = slide;
   }
-  const blockers = taken.filter((other) => overlaps(box, other));
-  if (blockers.length === 0) return box;
-  const getSlide = ({ x, y }: Bounds) =>
-    Math.abs(x - box.x) / (box.width * MOST_SLIDE.x) +
-    Math.abs(y - box.y) / (box.height * MOST_SLIDE.y);
-  const places = blockers.flatMap((other) => [
-    { ...box, y: other.y - box.height - GAP },
-    { ...box, y: other.y + other.height + GAP },
-    { ...box, x: other.x - box.width - GAP },
-    { ...box, x: other.x + other.width + GAP },
-  ]);
-  return (
-    places
-      .map((place) => confine(place, area))
-      .filter((place) => getSlide(place) <= 1)
-      .sort((p, q) => getSlide(p) - getSlide(q))
-      .find((place) => !taken.some((other) => overlaps(place, other))) ?? null
-  );
+  consider(x, y);
+  if (best) return best;
+  for (const other of near) {
+    consider(x, other.y - height - GAP);
+    consider(x, other.y + other.height + GAP);
+    consider(other.x - width - GAP, y);
+    consider(other.x + other.width + GAP, y);
+  }
+  return best;
 }
 
 /** Earlier labels win. A later one slides a little to clear them, or else is hidden: null. */

@@ -5,6 +5,9 @@ import type { Look } from '../stage/lookTable';
 import type { GuardState } from './guardLooks';
 import { getHouseColors, type Scenery } from './scenery';
 
+/** In the dark the room's red light does the rest. */
+const ALERT_SHARES = { light: 0.8, dark: 0.35 };
+
 function getComfortLook({ id, kind }: Room, scenery: Scenery): Look {
   const { readings, scheme } = scenery;
   const reading = readings[id];
@@ -17,7 +20,8 @@ function getComfortLook({ id, kind }: Room, scenery: Scenery): Look {
 function getSecurityLook(states: readonly GuardState[], scenery: Scenery): Look {
   const { faded, motion } = getHouseColors(scenery);
   const { alert } = PLAN_COLORS[scenery.scheme];
-  if (states.some(({ status }) => status === 'alert')) return { color: alert, glow: 0.4 };
+  if (states.some(({ status }) => status === 'alert'))
+    return { color: mixColors(faded, alert, ALERT_SHARES[scenery.scheme]) };
   const strength = Math.max(0, ...states.map((state) => state.motion));
   return { color: strength > 0 ? mixColors(faded, motion, 0.6 * strength) : faded };
 }

@@ -5,15 +5,18 @@ import { isSecurityDevice } from '@/domain/security/securityStatus';
 import { FINISH, LAMP_HEIGHT_M, PAINT } from './mesh.const';
 import type { Fitting } from './mesh.typings';
 import type { Writers } from './meshWriter';
-import { addLid, addMark, addSides, circleAround, lift } from './solids';
+import { addMark, addSides, circleAround, lift } from './solids';
 
 export type FittingRole = 'lamp' | 'cover' | 'thermostat' | 'guard';
 
-/** Height and radius of each ring of a lamp's globe, from the bottom up. */
-const GLOBE = [-1.2, -0.6, 0, 0.6, 1.2].map((angle) => ({
-  height: LAMP_HEIGHT_M + 0.13 * Math.sin(angle),
-  radius: 0.13 * Math.cos(angle),
-}));
+const GLOBE_M = 0.13;
+const MERIDIANS = 10;
+/** The normals of a globe, ring by ring from the bottom up. Its faces share them. */
+const GLOBE = [-1.2, -0.6, 0, 0.6, 1.1, Math.PI / 2].flatMap((latitude) =>
+  circleAround({ x: 0, y: 0 }, Math.cos(latitude), MERIDIANS).map((point) =>
+    lift(point, Math.sin(latitude)),
+  ),
+);
 const MARK_HEIGHT_M = 0.035;
 
 /** Null for an accessory that shows only as a badge, once its room is open. */
@@ -27,14 +30,22 @@ export function getFittingRole(accessory: AccessoryInfo): FittingRole | null {
 }
 
 function addLamp({ solid, sheer }: Writers, lamp: Fitting): void {
-  const rings = GLOBE.map(({ radius }) => circleAround(lamp, radius));
   const brush = { slot: lamp.slot };
-  for (let at = 1; at < GLOBE.length; at++) {
-    addSides(solid, rings[at - 1]!, rings[at]!, [GLOBE[at - 1]!.height, GLOBE[at]!.height], brush);
+  const ids = GLOBE.map((normal) => {
+    const height = LAMP_HEIGHT_M + normal[1] * GLOBE_M;
+    return solid.addVertex(
+      [lamp.x + normal[0] * GLOBE_M, height, lamp.y + normal[2] * GLOBE_M],
+      normal,
+      brush,
+    );
+  });
+  for (let at = 0; at < ids.length - MERIDIANS; at++) {
+    const next = at % MERIDIANS === MERIDIANS - 1 ? at + 1 - MERIDIANS : at + 1;
+    solid.addTriangle(ids[next]!, ids[at]!, ids[at + MERIDIANS]!);
+    solid.addTriangle(ids[next]!, ids[at + MERIDIANS]!, ids[next + MERIDIANS]!);
   }
-  const top = GLOBE.at(-1)!.height;
+  const top = LAMP_HEIGHT_M + GLOBE_M;
   const cord = circleAround(lamp, 0.008, 3);
-  addLid(solid, rings.at(-1)!, top, { slot: PAINT.wood });
   addSides(solid, cord, cord, [top, top + 0.3], { slot: PAINT.metal });
   addMark(sheer, lift(lamp, LAMP_HEIGHT_M), 0.7, { ...brush, finish: FINISH.halo }, 'upright');
 }

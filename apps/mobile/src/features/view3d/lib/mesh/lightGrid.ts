@@ -6,8 +6,9 @@ import type { Point } from '@/domain/plan/plan.schema';
 import type { LightGrid } from './mesh.typings';
 
 const CELLS_PER_M = 12;
-const MOST_CELLS_A_SIDE = 512;
-const MARGIN_M = 1;
+const MOST_CELLS_A_SIDE = 400;
+/** Empty cells around the floor: more than its shade can spread over. */
+const MARGIN = 10;
 const SHADE_REACH_M = 0.2;
 /** Where a lamp's pool is about a third as bright as under it. */
 const POOL_M = 1.5;
@@ -20,7 +21,12 @@ export interface Glow extends Point {
 }
 
 /** Sets the cells whose middles lie within the rings, by the even-odd rule. */
-function fill(grid: LightGrid, cells: Uint16Array, rings: Point[][], value: number): void {
+function fill(
+  grid: LightGrid,
+  cells: Uint16Array | Int32Array,
+  rings: Point[][],
+  value: number,
+): void {
   const crossings = new Map<number, number[]>();
   for (const ring of rings) {
     ring.forEach((a, index) => {
@@ -42,40 +48,41 @@ function fill(grid: LightGrid, cells: Uint16Array, rings: Point[][], value: numb
   });
 }
 
-/** A box blur in one direction. The grid's empty margin keeps rows from running into each other. */
-function blur(cells: Uint16Array, stride: number, radius: number): Uint16Array {
-  const blurred = new Uint16Array(cells.length);
+/** Running sums in one direction. The grid's empty margin keeps rows from running into each other. */
+function sumAround(cells: Int32Array, sums: Int32Array, stride: number, radius: number): void {
   const reach = radius * stride;
-  for (let line = 0; line < stride; line++) {
-    let sum = 0;
-    for (let at = line; at < cells.length; at += stride) {
-      sum += cells[at]!;
-      if (at >= reach) blurred[at - reach] = sum / (2 * radius + 1);
-      if (at >= 2 * reach) sum -= cells[at - 2 * reach]!;
-    }
+  sums.fill(0);
+  for (let at = reach + stride; at < cells.length - reach; at++) {
+    sums[at] = sums[at - stride]! + cells[at + reach]! - cells[at - reach - stride]!;
   }
-  return blurred;
 }
 
 /** With its shade in place, and no lamp lit. */
 export function createLightGrid(floor: FloorGeometry): LightGrid {
-  const { x, y, width, height } = padBounds(floor.bounds, MARGIN_M);
-  const density = Math.min(CELLS_PER_M, MOST_CELLS_A_SIDE / Math.max(width, height));
+  const longest = Math.max(floor.bounds.width, floor.bounds.height);
+  const density = Math.min(CELLS_PER_M, MOST_CELLS_A_SIDE / longest);
+  const { x, y, width, height } = padBounds(floor.bounds, MARGIN / density);
   const [columns, rows] = [Math.ceil(width * density), Math.ceil(height * density)];
   const rooms = new Uint16Array(columns * rows);
   const texels = new Uint8Array(rooms.length * 4);
   const grid = { x, y, columns, rows, density, rooms, texels };
   floor.rooms.forEach(({ shapes }, index) => fill(grid, rooms, ringsOf(shapes), index + 1));
 
-  let shade: Uint16Array = new Uint16Array(rooms.length);
+  const shade = new Int32Array(rooms.length);
   for (const item of floor.furniture) {
     const standsOnLegs = item.kind === 'table' || item.kind === 'desk' || item.kind === 'stairs';
     fill(grid, shade, [furnitureOutline(item)], standsOnLegs ? 90 : 220);
   }
   fill(grid, shade, ringsOf(floor.walls), 255);
   const radius = Math.max(1, Math.round(SHADE_REACH_M * density));
-  for (const stride of [1, columns, 1, columns]) shade = blur(shade, stride, radius);
-  for (let cell = 0; cell < shade.length; cell++) texels[cell * 4 + 3] = 255 - shade[cell]!;
+  const sums = new Int32Array(shade.length);
+  for (let pass = 0; pass < 2; pass++) {
+    sumAround(shade, sums, 1, radius);
+    sumAround(sums, shade, columns, radius);
+  }
+  const weight = 1 / (2 * radius + 1) ** 4;
+  for (let cell = 0; cell < shade.length; cell++)
+    texels[cell * 4 + 3] = 255 - shade[cell]! * weight;
   return grid;
 }
 

@@ -1,13 +1,14 @@
 import { CUT, FINISH, MOVE, VERTEX_SIZE } from './mesh.const';
 import type { Brush, MeshData, Move, Vec3 } from './mesh.typings';
 
-const STILL = [0, 0, 0, MOVE.still];
+const SHARED_AT = 6;
+const SHIFT_AT = 12;
 
-function encodeMove(move: Move | undefined, vertex: Vec3): readonly number[] {
-  if (!move) return STILL;
+/** A slide differs from vertex to vertex, and is written with each. */
+function encodeMove(move: Move | undefined): number[] {
+  if (!move) return [0, 0, 0, MOVE.still];
   if (move.kind === 'swing') return [move.hinge.x, move.hinge.y, move.radians, MOVE.swing];
-  if (move.kind === 'slide') return [...move.getShift(vertex), MOVE.slide];
-  return [move.radius, 0, 0, MOVE.sprite];
+  return move.kind === 'slide' ? [0, 0, 0, MOVE.slide] : [move.radius, 0, 0, MOVE.sprite];
 }
 
 function getCut({ wall }: Brush): number {
@@ -18,9 +19,13 @@ function getCut({ wall }: Brush): number {
 
 /** Gathers any number of parts into one mesh. */
 export class MeshWriter {
-  private vertices = new Float32Array(1024 * VERTEX_SIZE);
+  private vertices = new Float32Array(16384 * VERTEX_SIZE);
   private readonly indices: number[] = [];
   private count = 0;
+  /** The last brush, and what it gives every vertex. */
+  private brush: Brush | null = null;
+  private readonly shared = new Float32Array(VERTEX_SIZE - SHARED_AT);
+  private getShift: ((vertex: Vec3) => Vec3) | null = null;
 
   /** Returns the vertex's index. */
   addVertex(vertex: Vec3, normal: Vec3, brush: Brush): number {
@@ -29,21 +34,16 @@ export class MeshWriter {
       grown.set(this.vertices);
       this.vertices = grown;
     }
-    const { vertices } = this;
+    if (brush !== this.brush) this.load(brush);
+    const { vertices, shared } = this;
     const at = this.count * VERTEX_SIZE;
-    const move = encodeMove(brush.move, vertex);
     for (let axis = 0; axis < 3; axis++) {
       vertices[at + axis] = vertex[axis]!;
       vertices[at + 3 + axis] = normal[axis]!;
-      vertices[at + 12 + axis] = move[axis]!;
     }
-    vertices[at + 6] = brush.slot;
-    vertices[at + 7] = brush.finish ?? FINISH.plain;
-    vertices[at + 8] = brush.base ?? 0;
-    vertices[at + 9] = getCut(brush);
-    vertices[at + 10] = brush.wall?.outward?.x ?? 0;
-    vertices[at + 11] = brush.wall?.outward?.y ?? 0;
-    vertices[at + 15] = move[3]!;
+    for (let field = 0; field < shared.length; field++)
+      vertices[at + SHARED_AT + field] = shared[field]!;
+    if (this.getShift) vertices.set(this.getShift(vertex), at + SHIFT_AT);
     return this.count++;
   }
 
@@ -55,15 +55,30 @@ export class MeshWriter {
   /** A flat, convex face whose corners run anticlockwise, seen from the front. */
   addFace(corners: readonly Vec3[], normal: Vec3, brush: Brush): void {
     const first = this.count;
-    for (const corner of corners) this.addVertex(corner, normal, brush);
+    for (let at = 0; at < corners.length; at++) this.addVertex(corners[at]!, normal, brush);
     for (let at = first + 2; at < this.count; at++) this.addTriangle(first, at - 1, at);
   }
 
   finish(): MeshData {
     return {
-      vertices: this.vertices.slice(0, this.count * VERTEX_SIZE),
-      indices: Uint32Array.from(this.indices),
+      vertices: this.vertices.subarray(0, this.count * VERTEX_SIZE),
+      indices: new Uint32Array(this.indices),
     };
+  }
+
+  private load(brush: Brush): void {
+    const { slot, finish = FINISH.plain, base = 0, wall, move } = brush;
+    this.brush = brush;
+    this.getShift = move?.kind === 'slide' ? move.getShift : null;
+    this.shared.set([
+      slot,
+      finish,
+      base,
+      getCut(brush),
+      wall?.outward?.x ?? 0,
+      wall?.outward?.y ?? 0,
+    ]);
+    this.shared.set(encodeMove(move), SHIFT_AT - SHARED_AT);
   }
 }
 

@@ -41,22 +41,25 @@ export function addSides(
   writer: MeshWriter,
   lower: readonly Point[],
   upper: readonly Point[],
-  [bottom, top]: Rise,
+  rise: Rise,
   brush: Brush,
 ): void {
+  const [bottom, top] = rise;
   for (let index = 0; index < lower.length; index++) {
     const next = (index + 1) % lower.length;
     const a = lower[index]!;
     const b = lower[next]!;
     const above = upper[index]!;
-    const length = Math.hypot(b.x - a.x, b.y - a.y);
+    const length = Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
     if (length === 0) continue;
     const outX = (b.y - a.y) / length;
     const outY = (a.x - b.x) / length;
-    const tilt = Math.atan2((a.x - above.x) * outX + (a.y - above.y) * outY, top - bottom);
+    const lean = (a.x - above.x) * outX + (a.y - above.y) * outY;
+    const slant = Math.sqrt(lean ** 2 + (top - bottom) ** 2) || 1;
+    const upright = (top - bottom) / slant;
     writer.addFace(
       [lift(b, bottom), lift(a, bottom), lift(above, top), lift(upper[next]!, top)],
-      [outX * Math.cos(tilt), Math.sin(tilt), outY * Math.cos(tilt)],
+      [outX * upright, lean / slant, outY * upright],
       brush,
     );
   }

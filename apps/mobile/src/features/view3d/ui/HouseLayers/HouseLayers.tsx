@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 
 import { useHomeRooms, usePlan } from '@/hooks/useHome';
 import { useSession } from '@/hooks/useSession';
-import { useLayout, useScheme } from '@/theme';
+import { useScheme } from '@/theme';
 
 import { useReadings } from '../../lib/environment/useReadings';
+import { useIsRoomy } from '../../lib/labels/useIsRoomy';
 import type { Scenery } from '../../lib/looks/scenery';
 import { usePaint } from '../../lib/looks/usePaint';
 import type { Storey } from '../../lib/mesh/mesh.typings';
@@ -40,7 +41,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
   const { live } = useSession();
   const { byDrawnId, byKey } = useHomeRooms();
   const { placements } = usePlan();
-  const { hasRail } = useLayout();
+  const isRoomy = useIsRoomy();
   const scheme = useScheme();
   const readings = useReadings(storeys, replayAt);
   const signals = useSignals();
@@ -54,7 +55,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
   const isAlone = storeys.length === 1;
   const rooms = storeys.flatMap(({ geometry }) => geometry.rooms);
   const isLabelled = isAlone || rooms.length <= MOST_LABELLED_ROOMS;
-  const isTerse = roomKey === null && rooms.length > MOST_NAMED_ROOMS[hasRail ? 'wide' : 'narrow'];
+  const isTerse = roomKey === null && rooms.length > MOST_NAMED_ROOMS[isRoomy ? 'wide' : 'narrow'];
   const levels = new Set(storeys.map(({ floor }) => floor.level));
   const openId = byKey.get(roomKey ?? '')?.drawn?.id;
   const tense = replayAt === null ? 'now' : 'past';
@@ -74,7 +75,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
               key={guard.key}
               guard={guard}
               signals={signals}
-              isRoomy={(hasRail && isAlone) || guard.roomIds.includes(openId ?? '')}
+              isRoomy={(isRoomy && isAlone) || guard.roomIds.includes(openId ?? '')}
             />
           ))}
       {isLabelled &&

@@ -19,6 +19,8 @@ interface PinnedLabelProps extends TappableProps {
   onLongPress?(): void;
 }
 
+const LEAST_TARGET = 44;
+
 /** A button that follows a place in the house. One that has given way shows again when focused. */
 export function PinnedLabel(props: PinnedLabelProps) {
   const { pin, rank, style, children, onPress, onLongPress, ...rest } = props;
@@ -42,15 +44,18 @@ export function PinnedLabel(props: PinnedLabelProps) {
     });
   }, [board, level, x, y, height, sits, rank, size, isFocused]);
 
+  // No further than a thumb needs, or it would take taps meant for the label beside it.
+  const reach = Math.max(0, Math.ceil((LEAST_TARGET - (size?.height ?? LEAST_TARGET)) / 2));
+
   return (
-    <View ref={holder} collapsable={false} style={styles.holder}>
+    <View ref={holder} collapsable={false} style={[styles.holder, { margin: -reach }]}>
       <Tappable
         {...rest}
         onPress={() => isMoving() || onPress()}
         onLongPress={onLongPress && (() => isMoving() || onLongPress())}
         onFocus={() => setIsFocused(isUnseen.current)}
         onBlur={() => setIsFocused(false)}
-        style={styles.target}
+        style={{ padding: reach }}
       >
         <View onLayout={measure} style={style}>
           {children}

@@ -8,12 +8,13 @@ import type { HomeRoom } from '@/domain/rooms/homeRooms';
 import { TREND_ICONS } from '@/features/history';
 import { useAccessories } from '@/hooks/useAccessory';
 import { useFormat } from '@/hooks/useFormat';
-import { useLayout, usePalette } from '@/theme';
+import { usePalette } from '@/theme';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
 import type { ShownReading } from '../../lib/environment/readings';
 import { RANK } from '../../lib/labels/ranks';
+import { useIsRoomy } from '../../lib/labels/useIsRoomy';
 import { openRoom } from '../../lib/openRoom';
 import { styles } from '../labels.styles';
 import { PinnedLabel } from '../PinnedLabel';
@@ -41,7 +42,7 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
   const { room, geometry, shows, isTerse, metric, value, level, trend } = props;
   const { t, reading, shortReading } = useFormat();
   const palette = usePalette();
-  const { hasRail } = useLayout();
+  const isRoomy = useIsRoomy();
   const thermostatIds = useMemo(
     () => room.accessories.flatMap(({ id, type }) => (type === 'climate' ? id : [])),
     [room],
@@ -72,14 +73,14 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
       style={[
         styles.pill,
         look,
-        !hasRail && styles.stacked,
+        !isRoomy && styles.stacked,
         (isTerse || isNameOnly) && styles.slim,
       ]}
     >
       {(isNameOnly || !isTerse) && (
         <Text
-          variant={hasRail && shows !== 'name' ? 'caption' : 'axis'}
-          tone={hasRail && !isNameOnly ? 'text' : 'muted'}
+          variant={isRoomy && shows !== 'name' ? 'caption' : 'axis'}
+          tone={isRoomy && !isNameOnly ? 'text' : 'muted'}
           numberOfLines={1}
           style={styles.words}
         >
