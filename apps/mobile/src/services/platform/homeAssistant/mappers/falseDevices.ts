@@ -1,7 +1,5 @@
 import type { AccessoryKind } from '@/domain/accessory/accessory.typings';
 
-import { asText } from '../wireValues';
-
 /**
  * The hub lists a tablet's screen as a light, a speaker's mute as a switch and a disk as a
  * thermometer. Its categories catch some; for the rest, names in English and Italian decide.
@@ -18,7 +16,8 @@ export interface Clues {
   platform: string | undefined;
   /** The hub files its device as an online service. */
   isService: boolean;
-  attributes: Record<string, unknown>;
+  /** The source that it credits for its data. */
+  credit: string | undefined;
 }
 
 const anyOf = (...choices: string[]) => new RegExp(`\\b(${choices.join('|')})\\b`);
@@ -78,7 +77,10 @@ const ROOM_SENSOR_MAKERS = /netatmo|awair|airthings|ecobee|sensorpush|foobot|kai
 
 const GROUP_LISTS = ['entity_id', 'group_entities'];
 
-export function isGroup({ attributes, platform }: Clues): boolean {
+export function isGroup(
+  attributes: Record<string, unknown>,
+  platform: string | undefined,
+): boolean {
   return (
     platform === 'group' ||
     attributes.is_hue_group === true ||
@@ -111,9 +113,8 @@ export function isAuxiliary({ kind, words, idWords, platform = '' }: Clues): boo
 
 /** In doubt it says no: the user can still choose the sensor for a room. */
 export function isAmbient(clues: Clues): boolean {
-  const { words, idWords, roomWords, platform = '', attributes } = clues;
+  const { words, idWords, roomWords, platform = '', credit } = clues;
   if (clues.isService || MACHINE_PLATFORMS.test(platform)) return false;
-  const credit = asText(attributes.attribution);
   if (credit && !ROOM_SENSOR_MAKERS.test(credit)) return false;
   if ([words, idWords].some((name) => NOT_AIR.test(name) || APPLIANCE.test(name))) return false;
   // An air conditioner's outdoor probe is filed under the room that the unit cools.

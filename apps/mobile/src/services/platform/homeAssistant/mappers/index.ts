@@ -6,7 +6,7 @@ import { PlatformError } from '@/domain/platform/platformError';
 import { foldText } from '@/domain/text/foldText';
 
 import type { HubEntity } from '../mirror/entityStates';
-import { asPercent, compact, lookUp } from '../wireValues';
+import { asPercent, asText, compact, lookUp } from '../wireValues';
 import { alarm } from './alarm';
 import { trait } from './attributes';
 import { climate } from './climate';
@@ -51,29 +51,61 @@ const toWords = (text: string) => foldText(text.replace(/[_\-.,:;/()[\]]/g, ' ')
 
 export const isMappedDomain = (domain: string) => lookUp(MAPPERS, domain) !== undefined;
 
-/** What an entity is to the app, or null if it is no accessory. */
-export function describeEntity(entity: HubEntity, surroundings: Surroundings): Shape | null {
-  const { name, roomName, unit, platform, hasDefaultCode, isService = false } = surroundings;
-  const words = toWords(name);
-  const context = { words, unit, platform, hasDefaultCode };
-  const shape = lookUp(MAPPERS, entity.domain)?.describe(entity, context);
-  if (!shape) return null;
-
-  const { type, kind, traits } = shape;
+function judge(entity: HubEntity, kind: Shape['kind'], words: string, around: Surroundings) {
   const isMeter = METRICS.some((metric) => metric === kind);
   const clues: Clues = {
     kind,
     words,
     idWords: entity.entityId.slice(entity.domain.length + 1).replace(/_/g, ' '),
-    roomWords: isMeter && roomName ? toWords(roomName) : undefined,
-    platform,
-    isService,
-    attributes: entity.attributes,
+    roomWords: isMeter && around.roomName ? toWords(around.roomName) : undefined,
+    platform: around.platform,
+    isService: around.isService ?? false,
+    credit: asText(entity.attributes.attribution),
   };
-  traits.group = trait(isGroup(clues));
-  traits.auxiliary = trait(isAuxiliary(clues));
-  traits.ambient = trait(isMeter && isAmbient(clues));
-  return { type, kind, traits: compact(traits) };
+  return { auxiliary: trait(isAuxiliary(clues)), ambient: trait(isMeter && isAmbient(clues)) };
+}
+
+interface Judgement {
+  name: string;
+  words: string;
+  kind?: Shape['kind'];
+  credit?: unknown;
+  traits?: Shape['traits'];
+}
+
+/** By entity id. Judging a name is the costly part of a change, so verdicts are kept. */
+export type Judgements = Map<string, Judgement>;
+
+/** What an entity is to the app, or null if it is no accessory. */
+export function describeEntity(
+  entity: HubEntity,
+  around: Surroundings,
+  judgements?: Judgements,
+): Shape | null {
+  const { name, unit, platform, hasDefaultCode } = around;
+  const { entityId, domain, attributes } = entity;
+  let known = judgements?.get(entityId);
+  if (known?.name !== name) {
+    known = { name, words: toWords(name) };
+    judgements?.set(entityId, known);
+  }
+  const { words } = known;
+  const shape = lookUp(MAPPERS, domain)?.describe(entity, {
+    words,
+    unit,
+    hasDefaultCode,
+    platform,
+  });
+  if (!shape) return null;
+
+  const { type, kind, traits } = shape;
+  if (known.kind !== kind || known.credit !== attributes.attribution) {
+    known.kind = kind;
+    known.credit = attributes.attribution;
+    known.traits = judge(entity, kind, words, around);
+  }
+  const group = trait(isGroup(attributes, platform));
+  return { type, kind, traits: compact({ ...traits, ...known.traits, group }) };
 }
 
 /** In the app's units, with only what is known. */

@@ -1,7 +1,7 @@
 import type { Accessory, AccessoryState } from '@/domain/accessory/accessory.typings';
 import type { TemperatureUnit } from '@/domain/home/home.typings';
 
-import { describeEntity, readState } from '../mappers';
+import { describeEntity, readState, type Judgements } from '../mappers';
 import { readUnit } from '../mappers/attributes';
 import { asText } from '../wireValues';
 import type { HubEntity } from './entityStates';
@@ -46,6 +46,7 @@ function findAreaId({ devices }: Registries, row: EntityRow | undefined): string
 
 export function createAccessoryBuilder(registries: Registries) {
   const unit = getUnit(registries);
+  const judgements: Judgements = new Map();
   const roomNames = new Map(registries.areas.map(({ area_id, name }) => [area_id, name]));
 
   function readCharge(batteries: HubEntity[]): AccessoryState {
@@ -62,16 +63,15 @@ export function createAccessoryBuilder(registries: Registries) {
     const remembered = reachable ? undefined : previous;
     const isNamed = asText(entity.attributes.friendly_name) && !entity.attributes.restored;
     const name = remembered && !isNamed ? remembered.name : getName(registries, entity);
-    const shape =
-      remembered ??
-      describeEntity(entity, {
-        name,
-        roomName,
-        unit,
-        platform: row?.platform,
-        hasDefaultCode: row?.hasDefaultCode,
-        isService: registries.devices.get(row?.deviceId ?? '')?.entry_type === 'service',
-      });
+    const surroundings = {
+      name,
+      roomName,
+      unit,
+      platform: row?.platform,
+      hasDefaultCode: row?.hasDefaultCode,
+      isService: registries.devices.get(row?.deviceId ?? '')?.entry_type === 'service',
+    };
+    const shape = remembered ?? describeEntity(entity, surroundings, judgements);
     if (!shape) return null;
 
     const state = readState(entity.domain, entity, unit);

@@ -119,6 +119,16 @@ it('has the app list again when a name or a trait changes, but not when a device
   expect(events).toEqual([{ changed: 'directory' }]);
 });
 
+it('judges a device afresh when it is renamed', async () => {
+  const hub = createFakeHub([{ entity_id: 'light.x', state: 'on' }]);
+  const { changes } = await hub.connect();
+  for (const friendly_name of ['Tablet screen', 'Desk lamp']) {
+    hub.setState('light.x', 'on', { friendly_name });
+  }
+  await pass(1);
+  expect(changes.map(({ traits }) => traits.auxiliary)).toEqual([true, undefined]);
+});
+
 it("takes a room from the entity, else its device, else that device's parent", async () => {
   const rows = [
     row('light.own', { area_id: 'study', device_id: 'strip' }),
