@@ -190,6 +190,26 @@ describe('automations', () => {
     });
   });
 
+  it('are predicted from a blueprint, and never saved over it', async () => {
+    const path = 'test/nightly.yaml';
+    const yaml = JSON.stringify({
+      blueprint: { name: 'Nightly', domain: 'automation' },
+      triggers: [{ trigger: 'time', at: '22:00:00' }],
+      actions: [TURN_ON],
+    });
+    await hub.ws({
+      type: 'blueprint/save',
+      domain: 'automation',
+      path,
+      yaml,
+      allow_override: true,
+    });
+    const { id, triggers } = await put({ use_blueprint: { path, input: {} } });
+    expect(triggers).toMatchObject([{ kind: 'time', timeOfDay: 22 * HOUR }]);
+    await expect(platform.checkEditing(id)).rejects.toMatchObject({ reason: 'unsupported' });
+    await expect(platform.checkEditing()).resolves.toBeUndefined();
+  });
+
   it('show a user who is no administrator only their names and switches', async () => {
     const { id } = await put({
       triggers: [{ trigger: 'time', at: '22:00:00' }],

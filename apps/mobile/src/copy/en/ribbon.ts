@@ -19,6 +19,7 @@ export const ribbon = {
   allDay: 'all day',
   moments_one: '{{count}} moment',
   moments_other: '{{count}} moments',
+  more: '{{count}} more',
   showMore: 'Show {{count}} more',
   status: {
     ran: 'Ran',

@@ -21,6 +21,7 @@ export const ribbon: typeof english = {
   allDay: 'tutto il giorno',
   moments_one: '{{count}} momento',
   moments_other: '{{count}} momenti',
+  more: '{{count}} in più',
   showMore: 'Mostra altri {{count}}',
   status: {
     ran: 'Eseguita',

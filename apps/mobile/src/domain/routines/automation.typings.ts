@@ -42,7 +42,7 @@ export interface Automation {
   sceneIds: string[];
   /** The states that it is known to set as soon as it starts. */
   actions: AccessoryAction[];
-  /** Whether the editor could save it back and lose nothing. */
+  /** Whether the editor can hold all of it. `checkEditing` says if it can also be saved. */
   editable: boolean;
 }
 
@@ -57,8 +57,11 @@ export interface AutomationRun {
 
 export interface AutomationPlatform {
   listAutomations(): Promise<Automation[]>;
-  /** Rejects with the reason, if scenes and automations cannot be saved from here. */
-  checkEditing(): Promise<void>;
+  /**
+   * Rejects with the reason if scenes and automations cannot be saved from here, or with
+   * `unsupported` if the given automation is defined where it cannot be edited.
+   */
+  checkEditing(automationId?: string): Promise<void>;
   /** Resolves with the automation's id once it is listed. A new one starts enabled. */
   saveAutomation(draft: AutomationDraft): Promise<string>;
   deleteAutomation(id: string): Promise<void>;

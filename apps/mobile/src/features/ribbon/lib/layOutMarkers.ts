@@ -52,7 +52,7 @@ function speak(events: RibbonEvent[], wording: Wording): string {
     .map((event) => `${getEventTitle(event, wording)}, ${getEventCaption(event, wording)}`)
     .join('; ');
   const count = events.length - MOST_SPOKEN;
-  return count > 0 ? wording.format.t('common.andMore', { listed, count }) : listed;
+  return count > 0 ? `${listed}; ${wording.format.t('ribbon.more', { count })}` : listed;
 }
 
 export function layOutMarkers(events: RibbonEvent[], start: number, wording: Wording): Marker[] {

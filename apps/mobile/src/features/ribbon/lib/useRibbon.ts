@@ -13,6 +13,7 @@ import { getDayNumber } from '@/store/createDayStore';
 import { useRunLogStore } from '@/store/routineStores';
 
 import { layOutMarkers } from './layOutMarkers';
+import { rememberWords } from './rememberWords';
 
 function listSince<Entry>(days: Record<number, Entry[]>, since: number): Entry[] {
   return Object.entries(days).flatMap(([day, entries]) =>
@@ -40,7 +41,7 @@ export function useRibbon() {
     return listRibbonEvents({ runs, commands, upcoming, skips, calendar, location }, span, now);
   }, [runLog, commandLog, upcoming, skips, calendar, location, span, now]);
   const wording = useMemo(
-    () => ({ format, now, accessories, automations: byId }),
+    () => ({ format: rememberWords(format), now, accessories, automations: byId }),
     [format, now, accessories, byId],
   );
   const markers = useMemo(() => layOutMarkers(events, span.from, wording), [events, span, wording]);

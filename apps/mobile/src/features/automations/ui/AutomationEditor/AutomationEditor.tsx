@@ -5,6 +5,7 @@ import { ListState } from '@/features/routines';
 import { goBack } from '@/hooks/goBack';
 import { useAutomationListing } from '@/hooks/routines/useSchedule';
 import { useFormat } from '@/hooks/useFormat';
+import { usePlatformQuery } from '@/hooks/usePlatformQuery';
 import { Screen } from '@/ui/Screen';
 
 import { startDraft } from '../../lib/blankDrafts';
@@ -22,9 +23,19 @@ export function AutomationEditor({ id, draft }: AutomationEditorProps) {
   const { t } = useFormat();
   const query = useAutomationListing();
   const automation = query.data?.automations.find((candidate) => candidate.id === id);
+  const check = usePlatformQuery(
+    ['automations', 'editing', id],
+    ({ platform }) =>
+      platform.checkEditing(id).then(
+        () => true,
+        () => false,
+      ),
+    { enabled: automation?.editable === true },
+  );
+  const isChecking = automation?.editable && check.data === undefined;
   // Once open, the form stays: a hub drops an automation for a moment whenever it reloads it.
   const [first, setFirst] = useState(() => (id === undefined ? startDraft(draft) : null));
-  const saved = !first && automation?.editable && toDraft(automation);
+  const saved = !first && automation?.editable && check.data && toDraft(automation);
   if (saved) setFirst(saved);
   if (first) return <AutomationEditorForm first={first} />;
 
@@ -33,10 +44,10 @@ export function AutomationEditor({ id, draft }: AutomationEditorProps) {
       title={automation?.name ?? t('automations.title')}
       onBack={() => goBack('/automations')}
     >
-      {automation ? (
+      {automation && !isChecking ? (
         <AutomationEditorSummary automation={automation} />
       ) : (
-        <ListState query={query} />
+        <ListState query={isChecking ? check : query} />
       )}
     </Screen>
   );

@@ -34,7 +34,7 @@ export function AutomationsScreen() {
     const next = nextRuns.get(id);
     const when = describeTriggers(triggers, byId, format);
     if (next === undefined) return when;
-    return `${when}\n${t('automations.next', { moment: describeMoment(next, now, format).toLowerCase() })}`;
+    return `${when}\n${t('automations.next', { moment: describeMoment(next, now, format) })}`;
   }
 
   return (

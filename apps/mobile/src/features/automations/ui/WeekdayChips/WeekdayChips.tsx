@@ -23,6 +23,7 @@ export function WeekdayChips({ value, isWrong, onChange }: FieldsProps<Weekday[]
             spokenLabel={describeWeekday(day, format, 'dddd')}
             isSelected={value.includes(day)}
             onPress={() => toggle(day)}
+            style={styles.day}
           />
         ))}
       </View>

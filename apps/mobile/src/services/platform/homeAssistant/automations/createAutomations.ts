@@ -23,7 +23,7 @@ const listTimeSources = (config: Item) =>
 
 export function createAutomations(client: HubClient): AutomationPlatform {
   const items = createConfigItems(client, 'automation');
-  const configs = createAutomationConfigs(client, items);
+  const configs = createAutomationConfigs(client);
   const timeSources = new Set<unknown>();
 
   const listEntities = () =>
@@ -51,7 +51,7 @@ export function createAutomations(client: HubClient): AutomationPlatform {
     if (!config) return { ...info, ...UNREADABLE };
     listTimeSources(config).forEach((source) => timeSources.add(source));
     const behaviour = readBehaviour(client, config);
-    const editable = behaviour.editable && (await configs.isInFile(entity).catch(() => false));
+    const editable = behaviour.editable && getConfigId(entity) !== undefined;
     return { ...info, ...behaviour, editable };
   }
 
@@ -61,6 +61,13 @@ export function createAutomations(client: HubClient): AutomationPlatform {
     const stored = configId === undefined ? null : await items.read(configId);
     if (configId === undefined || !stored) throw new PlatformError('unsupported');
     return { configId, stored };
+  }
+
+  /** What the hub runs may come from a blueprint, or may have been changed since it was listed. */
+  async function readEditable(id: string) {
+    const found = await readStored(id);
+    if (!readBehaviour(client, found.stored).editable) throw new PlatformError('unsupported');
+    return found;
   }
 
   async function enable(entityId: string, enabled: boolean) {
@@ -76,11 +83,11 @@ export function createAutomations(client: HubClient): AutomationPlatform {
       return Promise.all(listEntities().map(describe));
     },
 
-    async checkEditing() {
+    async checkEditing(automationId) {
       await client.ready();
       if (!client.getFacts().isAdmin) throw new PlatformError('notAllowed');
       // Any REST call shows whether the hub takes them from this page.
-      await client.rest('GET', '');
+      await (automationId === undefined ? client.rest('GET', '') : readEditable(automationId));
     },
 
     async saveAutomation(draft) {
@@ -92,8 +99,7 @@ export function createAutomations(client: HubClient): AutomationPlatform {
         await enable(entity.entityId, true);
         return client.getId(entity.entityId);
       }
-      const { configId, stored } = await readStored(draft.id);
-      if (!readBehaviour(client, stored).editable) throw new PlatformError('unsupported');
+      const { configId, stored } = await readEditable(draft.id);
       const { trigger, condition, action, ...kept } = stored;
       const config = { ...kept, ...written };
       // The hub reloads only what differs, so there would be nothing to wait for.

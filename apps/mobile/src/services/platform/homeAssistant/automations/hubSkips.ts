@@ -5,18 +5,18 @@ import type { AutomationPlatform } from '@/domain/routines/automation.typings';
 import { skipSchema, type SkipOnce } from '@/domain/routines/rule.schema';
 
 import type { HubClient } from '../client.typings';
-import { isLoaded } from '../configItems';
+import { isLoaded, type createConfigItems } from '../configItems';
 import type { HubEntity } from '../mirror/entityStates';
 import { asRecord } from '../wireValues';
 import { requireEntity } from './accessoryTests';
-import type { AutomationConfigs, ConfigItems } from './automationConfigs';
+import type { AutomationConfigs } from './automationConfigs';
 import { getGuardId, isGuard, isPausing, writeGuard } from './skipGuard';
 
 type SkipPlatform = Pick<AutomationPlatform, 'listSkips' | 'holdSkip' | 'releaseSkip'>;
 
 export function createHubSkips(
   client: HubClient,
-  items: ConfigItems,
+  items: ReturnType<typeof createConfigItems>,
   configs: AutomationConfigs,
 ): SkipPlatform {
   async function readSkip(guard: HubEntity): Promise<SkipOnce | null> {

@@ -1,11 +1,8 @@
-import { useStore } from 'zustand';
-
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { Text, type TextProps } from '@/ui/Text';
 
 import { MAX_FONT_SCALE } from '../DayRibbon.const';
 import { styles } from '../DayRibbon.styles';
-import { ViewStoreContext } from '../viewStore';
+import { useView } from '../useView';
 
 interface DayRibbonLabelProps extends TextProps {
   /** Points from the start of the ribbon. */
@@ -16,10 +13,7 @@ interface DayRibbonLabelProps extends TextProps {
 
 /** Shows only while it fits the window whole: "10:00" cut by an edge would read "0:00". */
 export function DayRibbonLabel({ left, width, style, ...rest }: DayRibbonLabelProps) {
-  const fits = useStore(
-    useRequiredContext(ViewStoreContext),
-    (view) => left >= view.offset && left + width <= view.offset + view.width,
-  );
+  const fits = useView((view) => left >= view.offset && left + width <= view.offset + view.width);
   if (!fits) return null;
   return (
     <Text

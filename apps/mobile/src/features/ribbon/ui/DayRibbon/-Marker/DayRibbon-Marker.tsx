@@ -8,6 +8,7 @@ import { EventBadge } from '../../EventBadge';
 import { DayRibbonLabel } from '../-Label';
 import { HOLD_MS } from '../DayRibbon.const';
 import { styles } from '../DayRibbon.styles';
+import { useView } from '../useView';
 
 interface DayRibbonMarkerProps extends Marker {
   /** Given the time that its events cover. */
@@ -16,15 +17,19 @@ interface DayRibbonMarkerProps extends Marker {
 
 export const DayRibbonMarker = memo(function DayRibbonMarker(props: DayRibbonMarkerProps) {
   const { from, to, x, count, symbol, status, title, titleLead, titleWidth, label, onOpen } = props;
+  // Every marker can be reached by keyboard and screen reader, but only those near the window are drawn.
+  const isNear = useView(({ offset, width }) => x > offset - width && x < offset + 2 * width);
   return (
     <>
-      <DayRibbonLabel
-        left={x - titleLead}
-        width={titleWidth}
-        style={[styles.title, status === 'skipped' && styles.struck]}
-      >
-        {title}
-      </DayRibbonLabel>
+      {isNear && (
+        <DayRibbonLabel
+          left={x - titleLead}
+          width={titleWidth}
+          style={[styles.title, status === 'skipped' && styles.struck]}
+        >
+          {title}
+        </DayRibbonLabel>
+      )}
       <Tappable
         testID="ribbon-event"
         label={label}
@@ -34,7 +39,7 @@ export const DayRibbonMarker = memo(function DayRibbonMarker(props: DayRibbonMar
         onLongPress={() => undefined}
         style={[styles.marker, { left: x }]}
       >
-        <EventBadge symbol={symbol} status={status} count={count} />
+        {isNear && <EventBadge symbol={symbol} status={status} count={count} />}
       </Tappable>
     </>
   );
