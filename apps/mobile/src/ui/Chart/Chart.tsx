@@ -60,9 +60,9 @@ export function Chart(props: ChartProps) {
       style={styles.chart}
       onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width - VALUE_AXIS_WIDTH)}
     >
-      <GestureDetector gesture={scrub} touchAction="pan-y">
-        <View collapsable={false} style={[styles.plot, { backgroundColor: palette.inset }]}>
-          {layout && (
+      {layout && (
+        <GestureDetector gesture={scrub} touchAction="pan-y">
+          <View collapsable={false} style={[styles.plot, { backgroundColor: palette.inset }]}>
             <Svg width={plotWidth} height={PLOT_HEIGHT}>
               {bands.map(({ min, max, color }) => {
                 const [top, bottom] = [max, min].map((value) =>
@@ -95,9 +95,9 @@ export function Chart(props: ChartProps) {
                 {drawDot(cursorAt ?? span.to, true)}
               </G>
             </Svg>
-          )}
-        </View>
-      </GestureDetector>
+          </View>
+        </GestureDetector>
+      )}
       {layout?.ticks.map((value) => (
         <Text
           {...AXIS_TEXT}

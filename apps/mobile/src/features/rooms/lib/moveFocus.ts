@@ -1,6 +1,6 @@
 import { AccessibilityInfo, type View } from 'react-native';
 
-/** A ref callback that takes a screen reader to a view as it appears. */
-export function moveFocus(view: View | null): void {
+/** Takes a screen reader to a view. The system brings it back by itself. */
+export function moveFocus(view: View | null): (() => void) | void {
   if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }

@@ -1,4 +1,4 @@
-/** A ref callback that takes the keyboard to a view as it appears, and back when it goes. */
+/** Takes the keyboard to a view, and returns a way to take it back. */
 export function moveFocus(view: HTMLElement | null): () => void {
   const opener = document.activeElement;
   view?.focus({ preventScroll: true });

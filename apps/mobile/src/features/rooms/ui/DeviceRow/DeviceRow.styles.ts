@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   slider: { flexDirection: 'row', alignItems: 'center', gap: SPACE.ms, marginTop: -SPACE.xs },
   level: { minWidth: 40, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
   sharedLabel: { minWidth: 40, textAlign: 'center' },
   slider: { flex: 1 },
   entry: { flexDirection: 'row', gap: SPACE.ms, paddingVertical: SPACE.xs },
-  entryWords: { flex: 1 },
+  entryWords: { flex: 1, minWidth: 0 },
   entryTime: { fontVariant: ['tabular-nums'] },
 });

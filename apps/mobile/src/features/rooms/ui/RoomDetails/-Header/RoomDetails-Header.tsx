@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { HomeRoom } from '@/domain/rooms/homeRooms';
@@ -25,10 +26,12 @@ const STEPS = [
 export function RoomDetailsHeader({ room, neighbours, onStep, onClose }: HeaderProps) {
   const { t } = useFormat();
   const { sentence } = useRoomStatus(room);
+  const title = useRef<View>(null);
+  useEffect(() => moveFocus(title.current), []);
   return (
     <View>
       <View style={styles.titleLine}>
-        <View ref={moveFocus} accessible tabIndex={-1} style={styles.title}>
+        <View ref={title} accessible tabIndex={-1} style={styles.title}>
           <Text variant="title" role="heading" aria-level={2}>
             {room.name}
           </Text>

@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+import type { SampleDay } from '@/domain/history/samples';
+import { connectHub, expect, hold, openDemo, setTime, test } from '../support';
+import { doubleText, expectUnclipped } from '../support/clipping';
+import { readStored } from '../support/storage';
+
+const LAMP = 'light.hall_ceiling';
+const LONG_NAME = 'Lampadario della zona pranzo al piano su';
+
+async function expectRoomy(page: Page, testId: string) {
+  await expectUnclipped(page.getByTestId(testId));
+  await doubleText(page.getByTestId(testId));
+  await expectUnclipped(page.getByTestId(testId));
+}
+
+test('a lost link ends every claim, and its return brings them back @phone', async ({
+  page,
+  seededHub,
+  allowErrors,
+}) => {
+  const hub = await seededHub({ accessories: 40 });
+  allowErrors(new RegExp(`404.*${hub.url}`));
+  hub.setState('sensor.hall_temperature', '27.4');
+  await connectHub(page, hub);
+  await page.getByTestId('nav-rooms').click();
+  const card = page.getByTestId('room-card-hall');
+  await expect(card).toContainText('27.4°');
+  await page.getByTestId('room-open-hall').click();
+  await expect(page.getByTestId('reading-temp').locator('path')).toHaveCount(1);
+
+  hub.faults.down = true;
+  hub.dropLinks();
+  await expect(page.getByTestId('room-sentence')).toHaveText('Not connected');
+  await expect(page.getByTestId('reading-temp')).toContainText('ago');
+  await expect(card).not.toContainText(/°|Warm|No response/);
+  await expect(page.getByTestId('answer-on')).toHaveCount(0);
+  await expect(page.getByTestId('room-lightsOff')).toBeDisabled();
+
+  await page.reload();
+  await expect(page.getByText('Waiting for your home')).toBeVisible();
+  hub.faults.down = false;
+  await expect(card).toContainText('27.4°', { timeout: 30_000 });
+});
+
+test('a slider stays under the finger and sends once @tablet', async ({ page, seededHub }) => {
+  const hub = await seededHub({ accessories: 13 });
+  hub.setState(LAMP, 'on', { brightness: 128 });
+  await connectHub(page, hub);
+  await page.getByTestId('nav-rooms').click();
+  await page.getByTestId('room-open-hall').click();
+  const row = page.getByTestId(`device-${hub.getAccessoryId(LAMP)}`);
+  const slider = row.getByRole('slider');
+  await slider.scrollIntoViewIfNeeded();
+
+  const finger = await hold(page, slider, 50);
+  await finger.moveBy({ x: 90, y: 0 });
+  const dragged = await slider.inputValue();
+  hub.setState(LAMP, 'on', { brightness: 26 });
+  await expect(row).toContainText('10%');
+  await expect(slider).toHaveValue(dragged);
+  await finger.release();
+  await expect(row).toContainText(`${dragged}%`);
+  await expect.poll(() => hub.calls).toMatchObject([{ action: 'light.turn_on', entityId: LAMP }]);
+});
+
+test('readings are sampled each quarter of an hour @tablet', async ({ page, seededHub }) => {
+  const hub = await seededHub({ accessories: 13 });
+  hub.setState('sensor.hall_temperature', '20.5');
+  await setTime(page, '2027-03-10 1:01');
+  await connectHub(page, hub);
+  const id = `temp:${hub.getAccessoryId('sensor.hall_temperature')}`;
+  const readRuns = async () => (await readStored<SampleDay>(page, /days.samples/))[0]?.[id];
+  await expect.poll(readRuns).toEqual([[0, 205]]);
+
+  await page.getByTestId('nav-rooms').click();
+  hub.setState('sensor.hall_temperature', '21.2');
+  await expect(page.getByTestId('room-card-hall')).toContainText('21.2°');
+  await page.clock.fastForward('15:00');
+  await expect.poll(readRuns).toEqual([[0, 205, 7]]);
+});
+
+test.describe('in Italian on a small phone', () => {
+  test.use({ locale: 'it-IT', viewport: { width: 320, height: 640 } });
+
+  test('nothing clips, even at twice the text size @phone', async ({ page }) => {
+    await openDemo(page, { at: '20:10', route: '/rooms' });
+    await expect(page.getByTestId('room-card-living')).toContainText(/2\d,\d°/);
+    await page.getByTestId('answer-on').click();
+    await expectRoomy(page, 'room-list');
+    await page.getByTestId('room-open-living').click();
+    await page.getByTestId('room-activity').waitFor();
+    await expectRoomy(page, 'room-details');
+    await page.getByTestId('room-next').click();
+    await page.getByTestId('device-kitchen-radiator').waitFor();
+    await expectRoomy(page, 'room-details');
+  });
+
+  test('nor do names of forty characters @phone', async ({ page, seededHub }) => {
+    const hub = await seededHub({ accessories: 13 });
+    hub.setState(LAMP, 'on', { friendly_name: LONG_NAME });
+    hub.setState('light.hall_floor_lamp', 'on', { friendly_name: 'W'.repeat(40) });
+    await connectHub(page, hub);
+    await page.getByTestId('nav-rooms').click();
+    await expect(page.getByTestId('room-card-hall')).toContainText(LONG_NAME);
+    await expectRoomy(page, 'room-list');
+    await page.getByTestId('room-open-hall').click();
+    await page.getByTestId('room-activity').waitFor();
+    await expectRoomy(page, 'room-details');
+  });
+});
