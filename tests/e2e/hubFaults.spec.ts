@@ -96,7 +96,7 @@ test('placements outlast a starting hub, and leave with a removed device @tablet
   await expect(status).not.toHaveAccessibleName(everything ?? '');
   await expect(status).toContainText(/\d+ on/);
   hub.restart(0);
-  await expect(status).toContainText('None on', { timeout: 15_000 });
+  await expect(status).toContainText('unknown', { timeout: 15_000 });
   hub.finishStarting();
   await expect(status).toHaveAccessibleName(everything ?? '', { timeout: 15_000 });
   expect((await readPlan(page))?.placements).toEqual(placements);
@@ -132,7 +132,8 @@ test('the map reopens on its floor, and one tap goes to a leak on another', asyn
 
 test('with the hub down the saved plan still draws, marked out of date @phone', async ({
   page,
-  seededHub, allowErrors,
+  seededHub,
+  allowErrors,
 }) => {
   const hub = await seededHub({ accessories: 13 });
   await setTime(page, '13:00');

@@ -42,17 +42,19 @@ test('a damaged copy is set aside, and the good one opens, with one notice', asy
   expect(problems).toEqual(['usedCopy']);
 });
 
-test('data that cannot be read for a while is not overwritten, and opens again after', async () => {
+test('data that cannot be read for a while is not overwritten, and gives way only to later work', async () => {
   const first = await open();
   await first.write('draft');
   await first.write('kitchen');
   behave({ getItem: () => Promise.reject(new Error('locked')) });
   const blind = await open();
   expect(blind.value).toBeUndefined();
-  await blind.write('defaults');
-
   behave();
   expect((await open()).value).toBe('kitchen');
+
+  await blind.write('redrawn');
+  expect((await open()).value).toBe('redrawn');
+  expect(disk.get(`${KEY}0`)).toContain('kitchen');
   expect(problems).toEqual(['usedDefaults']);
 });
 
@@ -79,6 +81,17 @@ test('in a full store the oldest history gives way, and only then does a write f
   capacity = 0;
   expect(await (await open(2)).write('hall')).toBe(false);
   expect(problems).toEqual(['writeFailed']);
+});
+
+test('a value too large to read back, or a broken disk, costs neither the plan nor history', async () => {
+  disk.set('floorplan/home/days/readings/9/v1/0', '[]');
+  const file = await open();
+  await file.write('kitchen');
+  const before = new Map(disk);
+  expect(await file.write('è'.repeat(1_000_000))).toBe(false);
+  behave({ setItem: () => Promise.reject(new Error('I/O error')) });
+  expect(await file.write('hall')).toBe(false);
+  expect(disk).toEqual(before);
 });
 
 test('whichever write is cut off, the last saved value or the new one opens', async () => {

@@ -44,11 +44,16 @@ async function readSlots<T>(stem: string, slots: number[], schema: StoredFormat<
   return new Map(slots.map((slot, index) => [slot, parsed.get(texts[index] ?? null) ?? null]));
 }
 
+/** Android stores a larger value, and then cannot read it back. */
+const MOST_BYTES = 1_900_000;
+
 async function setItemMakingRoom(key: string, text: string): Promise<void> {
+  if (new TextEncoder().encode(text).length > MOST_BYTES) throw new Error('Too large to store');
   try {
     await AsyncStorage.setItem(key, text);
   } catch (error) {
-    if (!(await dropOldestDay(key))) throw error;
+    const isFull = /full|quota|space/i.test(String(error));
+    if (!isFull || !(await dropOldestDay(key))) throw error;
     await setItemMakingRoom(key, text);
   }
 }
@@ -76,7 +81,8 @@ export async function openStoredValue<T>(
   const envelopes = await readSlots(stem, taken, schema);
   const [newest] = [...envelopes.values()]
     .filter((envelope) => envelope !== null)
-    .sort((a, b) => b.revision - a.revision);
+    // Higher slots were taken later, maybe while the lower ones could not be read.
+    .sort((a, b) => Math.max(...b.slots) - Math.max(...a.slots) || b.revision - a.revision);
 
   const slots = newest?.slots.filter((slot) => envelopes.get(slot) !== null) ?? [];
   const hasLostCopy = newest !== undefined && slots.length < newest.slots.length;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../Announce';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -7,6 +8,7 @@ import { styles } from './Banner.styles';
 import type { BannerProps } from './Banner.typings';
 
 export function Banner({ text, detail, icon, tint, children, testID }: BannerProps) {
+  useAnnouncement(detail ? `${text}, ${detail}` : text);
   return (
     <Card tint={tint} role="alert" testID={testID} style={styles.banner}>
       <View style={styles.message}>

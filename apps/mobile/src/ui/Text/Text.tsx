@@ -7,5 +7,7 @@ import type { TextProps } from './Text.typings';
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: TextProps) {
   const palette = usePalette();
-  return <NativeText {...rest} style={[styles[variant], { color: palette[tone] }, style]} />;
+  return (
+    <NativeText {...rest} style={[styles.text, styles[variant], { color: palette[tone] }, style]} />
+  );
 }

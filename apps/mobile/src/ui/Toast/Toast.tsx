@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { usePalette } from '@/theme';
 
+import { useAnnouncement } from '../Announce';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -22,6 +23,7 @@ interface ToastProps {
 
 export function Toast({ text, isProblem, onUndo, onDismiss }: ToastProps) {
   const { t } = useTranslation();
+  useAnnouncement(text);
   const palette = usePalette();
   const colors = { backgroundColor: palette.surface, borderColor: palette.outline };
   return (

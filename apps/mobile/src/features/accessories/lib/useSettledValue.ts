@@ -6,6 +6,9 @@ const SETTLE_MS = 500;
 export function useSettledValue(value: number, commit: (value: number) => void) {
   const [draft, setDraft] = useState<number | null>(null);
   const waiting = useRef<{ timer: ReturnType<typeof setTimeout>; flush(): void } | null>(null);
+  // What else is sent with the value may change while it settles.
+  const latestCommit = useRef(commit);
+  useEffect(() => void (latestCommit.current = commit));
   useEffect(() => () => waiting.current?.flush(), []);
 
   function step(next: number) {
@@ -13,7 +16,7 @@ export function useSettledValue(value: number, commit: (value: number) => void) 
     const flush = () => {
       clearTimeout(waiting.current?.timer);
       waiting.current = null;
-      commit(next);
+      latestCommit.current(next);
       setDraft(null);
     };
     waiting.current = { flush, timer: setTimeout(flush, SETTLE_MS) };

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
-import type { Accessory, AccessoryInfo } from '@/domain/accessory/accessory.typings';
-import { isCounted, isOn } from '@/domain/accessory/accessoryRules';
+import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
+import { isCounted } from '@/domain/accessory/accessoryRules';
 import { ASPECT_LEVELS } from '@/domain/comfort/comfortBands';
 import { pickReading } from '@/domain/comfort/roomClimate';
 import { fromCelsius } from '@/domain/comfort/temperatureUnit';
@@ -14,9 +14,10 @@ import { useSecurityStatus } from '@/hooks/useSecurity';
 import { useLink } from '@/hooks/useSession';
 import { useMapStore } from '@/store/mapStore';
 
+import { countSwitches } from './countSwitches';
 import { useFilterTypes } from './useFilterTypes';
 
-const countOn = (accessories: Accessory[]) => accessories.filter(isOn).length;
+const SWITCHED = ['light', 'outlet', 'other'];
 
 /** What stands in for every summary until the home's states are known. Null once they are. */
 export function useUnknownStatus(): StatusLine | null {
@@ -34,14 +35,15 @@ export function useControlsStatus(): StatusLine {
   const { types } = useFilterTypes();
   const counts = useCallback(
     (accessory: AccessoryInfo) => {
-      const switched = types.filter((type) => ['light', 'outlet', 'other'].includes(type));
+      const switched = types.filter((type) => SWITCHED.includes(type));
       const isInFilter = switched.length === 0 || switched.includes(accessory.type);
-      return isInFilter && !!accessory.traits.power && isCounted(accessory);
+      return isInFilter && SWITCHED.includes(accessory.type) && isCounted(accessory);
     },
     [types],
   );
-  const count = useAccessories(useAccessoryIds(counts), countOn);
-  const text = count > 0 ? t('map.on', { count }) : t('map.noneOn');
+  const { on, unknown } = useAccessories(useAccessoryIds(counts), countSwitches);
+  const quiet = unknown > 0 ? t('map.unknown', { count: unknown }) : t('map.noneOn');
+  const text = on > 0 ? t('map.on', { count: on }) : quiet;
   return useUnknownStatus() ?? { text, tone: 'muted' };
 }
 

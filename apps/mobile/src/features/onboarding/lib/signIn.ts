@@ -68,6 +68,7 @@ export async function requestAccess(
   services: Services,
   form: SignInForm,
   homeId: string | undefined,
+  isWanted: () => boolean,
 ): Promise<Grant | SignInProblem | null> {
   const typedLocal = parseHubAddress(form.address);
   const typedRemote = form.remote.trim() ? parseHubAddress(form.remote) : null;
@@ -87,7 +88,7 @@ export async function requestAccess(
   if (remote && !remote.url) return { field: 'remote', cause: remote.problem ?? 'unreachable' };
 
   const address = { localUrl: local.url, remoteUrl: remote?.url ?? null };
-  if (!(await mayTravelInClear([address.localUrl, address.remoteUrl]))) return null;
+  if (!isWanted() || !(await mayTravelInClear([address.localUrl, address.remoteUrl]))) return null;
 
   const known = useConnectionStore.getState().hubs.find((hub) => hub.localUrl === local.url);
   const hub = { ...address, homeId: homeId ?? known?.homeId ?? newId() };

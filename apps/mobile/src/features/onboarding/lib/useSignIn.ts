@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Home } from '@/domain/home/home.typings';
 import { useServices } from '@/hooks/useServices';
@@ -27,6 +27,11 @@ export function useSignIn(known: KnownHub | undefined) {
   const [grant, setGrant] = useState<Grant | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   const [isBlocked, setIsBlocked] = useState(false);
+  const isShown = useRef(true);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
 
   async function pick({ hub }: Grant, { name }: Home) {
     const failure = await enterHome(services, { ...hub, name }, form);
@@ -38,9 +43,9 @@ export function useSignIn(known: KnownHub | undefined) {
     if (isBusy) return;
     setIsBusy(true);
     setProblem(null);
-    const outcome = await requestAccess(services, form, known?.homeId);
+    const outcome = await requestAccess(services, form, known?.homeId, () => isShown.current);
     setIsBusy(false);
-    if (!outcome) return;
+    if (!outcome || !isShown.current) return;
     if ('cause' in outcome) {
       setProblem(outcome);
       setIsBlocked(outcome.cause === 'denied');

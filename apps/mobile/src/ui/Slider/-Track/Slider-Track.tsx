@@ -10,7 +10,7 @@ export function SliderTrack(props: SliderTrackProps) {
   const palette = usePalette();
   // Writing the value back during a drag makes the native thumb stutter.
   const [valueAtGrab, setValueAtGrab] = useState<number | null>(null);
-  const isHeld = useRef(false);
+  const grabbedAt = useRef<number | null>(null);
 
   return (
     <NativeSlider
@@ -27,16 +27,18 @@ export function SliderTrack(props: SliderTrackProps) {
       maximumTrackTintColor={palette.outline}
       thumbTintColor={palette.accentWash}
       style={{ height: TOUCH_TARGET }}
-      onSlidingStart={() => {
-        isHeld.current = true;
+      onSlidingStart={(start) => {
+        grabbedAt.current = start;
         setValueAtGrab(value);
       }}
       // A screen reader changes the value without ever grabbing the thumb.
-      onValueChange={(next) => (isHeld.current ? onSlide(next) : onRelease(next))}
+      onValueChange={(next) => (grabbedAt.current === null ? onRelease(next) : onSlide(next))}
       onSlidingComplete={(next) => {
-        isHeld.current = false;
+        // iOS also reports a touch that turned into a scroll, which must send nothing.
+        if (next === grabbedAt.current) onSlide(null);
+        else onRelease(next);
+        grabbedAt.current = null;
         setValueAtGrab(null);
-        onRelease(next);
       }}
     />
   );

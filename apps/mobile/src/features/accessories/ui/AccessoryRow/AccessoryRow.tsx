@@ -17,12 +17,12 @@ interface AccessoryRowProps {
   id: string;
   /** Its room's name, for a list that mixes rooms. */
   place?: string;
-  /** Called before its controls open. */
-  onOpen?(): void;
+  /** In place of opening its controls at once. */
+  onOpen?(id: string): void;
 }
 
 function KnownRow(props: AccessoryRowProps & { accessory: LiveAccessory }) {
-  const { id, accessory, place, onOpen } = props;
+  const { id, accessory, place, onOpen = openControls } = props;
   const { name, type, state, reachable } = accessory;
   const commands = useCommands();
   const toggle = togglesOnTap(accessory) && (
@@ -42,10 +42,7 @@ function KnownRow(props: AccessoryRowProps & { accessory: LiveAccessory }) {
       caption={[place, useStateCaption(accessory)].filter(Boolean).join(' · ')}
       leading={<AccessoryBadge accessory={accessory} />}
       trailing={reachable && (toggle || lock)}
-      onPress={() => {
-        onOpen?.();
-        openControls(id);
-      }}
+      onPress={() => onOpen(id)}
     />
   );
 }

@@ -11,10 +11,9 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  swatches: { flexDirection: 'row', gap: SPACE.xs },
   swatch: {
-    flexGrow: 1,
-    minWidth: TOUCH_TARGET,
+    flex: 1,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

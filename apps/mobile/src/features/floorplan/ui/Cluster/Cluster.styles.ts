@@ -14,4 +14,5 @@ export const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
     borderWidth: 1,
   },
+  dashed: { borderStyle: 'dashed' },
 });

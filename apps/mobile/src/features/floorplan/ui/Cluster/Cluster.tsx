@@ -26,8 +26,9 @@ function summarise(members: Accessory[]) {
     alert: getAlert,
     lit: ({ type, state }: Accessory) => type === 'light' && state.on,
     open: (member: Accessory) => ['open', 'unlocked'].includes(getClosure(member) ?? ''),
+    silent: ({ reachable }: Accessory) => !reachable,
   };
-  for (const mood of ['alert', 'lit', 'open'] as const) {
+  for (const mood of ['alert', 'lit', 'open', 'silent'] as const) {
     const count = members.filter(tests[mood]).length;
     if (count > 0) return { mood, count };
   }
@@ -44,6 +45,7 @@ export const Cluster = memo(function Cluster({ spot, x, y, isMoving, onOpen }: C
     alert: [palette.danger, palette.danger, palette.surface],
     lit: [palette.lamp, palette.lamp, palette.onLamp],
     open: [palette.warningTint, palette.warning, palette.warning],
+    silent: [palette.surface, palette.outline, palette.muted],
     plain: [palette.surface, palette.outline, palette.text],
   }[mood];
   const devices = t('map.devices', { count: spot.ids.length });
@@ -57,7 +59,9 @@ export const Cluster = memo(function Cluster({ spot, x, y, isMoving, onOpen }: C
       onPress={() => isMoving() || onOpen(spot)}
       style={[markerStyles.target, { left: x, top: y }]}
     >
-      <View style={[styles.tile, { backgroundColor, borderColor }]}>
+      <View
+        style={[styles.tile, mood === 'silent' && styles.dashed, { backgroundColor, borderColor }]}
+      >
         <Text variant="tag" allowFontScaling={false} selectable={false} style={{ color }}>
           {count > 0 ? `${count}/${spot.ids.length}` : spot.ids.length}
         </Text>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAssistantStatus } from '@/features/assistant';
 import type { StatusLine } from '@/hooks/format/describeSecurity';
 import { useFormat } from '@/hooks/useFormat';
 import { MAP_TABS, useMapFocusStore, type MapTab } from '@/store/mapStore';
@@ -15,9 +16,7 @@ const STATUS_HOOKS: Record<MapTab, () => StatusLine> = {
   controls: useControlsStatus,
   environment: useEnvironmentStatus,
   security: useSecurityLine,
-  ai: function useOff() {
-    return { text: useFormat().t('state.off'), tone: 'muted' };
-  },
+  ai: useAssistantStatus,
 };
 
 interface TabProps {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useSession';
 import { SPACE, usePalette } from '@/theme';
+import { useAnnouncement } from '@/ui/Announce';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -17,6 +18,8 @@ export function LinkNotice({ problem }: { problem: LinkProblem }) {
   const { id, platform } = useSession();
   const queryClient = useQueryClient();
   const { top, left, right } = useSafeAreaInsets();
+  const text = t(`shell.link.${problem}`);
+  useAnnouncement(text);
   const look = {
     backgroundColor: usePalette().warningTint,
     paddingTop: top,
@@ -33,7 +36,7 @@ export function LinkNotice({ problem }: { problem: LinkProblem }) {
     <View role="alert" testID="link-status" style={[styles.notice, look]}>
       <Icon name="lan-disconnect" size={20} tone="warning" />
       <Text variant="label" style={styles.words}>
-        {t(`shell.link.${problem}`)}
+        {text}
       </Text>
       <Button variant="text" label={t('common.retry')} onPress={retry} />
     </View>

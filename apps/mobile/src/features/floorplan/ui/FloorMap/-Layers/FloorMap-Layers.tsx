@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { boundsAround, boundsMeet } from '@/domain/geometry/bounds';
 import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
 import { groupBy } from '@/domain/plan/groupBy';
+import { SuggestionPins } from '@/features/suggestions';
 import type { FloorInView } from '@/hooks/useFloorInView';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
@@ -72,6 +73,7 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
           if (spot.ids.length === 1) return <Marker key={id} id={id} {...shared} />;
           return <Cluster key={`+${id}`} spot={spot} onOpen={onCluster} {...shared} />;
         })}
+      {tab === 'ai' && <SuggestionPins frame={frame} floorLevel={geometry.level} />}
     </>
   );
 });

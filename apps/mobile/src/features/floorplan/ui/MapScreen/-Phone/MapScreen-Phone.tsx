@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DayRibbon } from '@/features/ribbon';
 import { AlertBanner } from '@/features/shell';
+import { useBackPress } from '@/hooks/useBackPress';
 import { useMapFocusStore } from '@/store/mapStore';
 import { SchemeContext, SPACE, TOUCH_TARGET } from '@/theme';
 import { PANEL_GRIP_HEIGHT, PullUpPanel } from '@/ui/PullUpPanel';
@@ -45,11 +46,13 @@ export function MapScreenPhone({ view }: { view: MapView }) {
   const [isDockRaised, setIsDockRaised] = useState(false);
   const [isRoomRaised, setIsRoomRaised] = useState(false);
   if (!roomKey && isRoomRaised) setIsRoomRaised(false);
+  const lowerDock = useCallback(() => setIsDockRaised(false), []);
+  useBackPress(isDockRaised && !roomKey ? lowerDock : null);
 
   // The AI tab has no line of tools, and shows the top of its list instead.
   const dock = dockHeight + PANEL_GRIP_HEIGHT + (tab === 'ai' ? AI_PEEK : 0);
   const roomPanel = Math.round(height * ROOM_PANEL_SHARE);
-  const isMeasured = height > 0 && topHeight > 0 && dockHeight > 0;
+  const isMeasured = height > 0 && topHeight > 0 && (dockHeight > 0 || !!roomKey);
 
   return (
     <View {...measureScreen} style={styles.fill}>
