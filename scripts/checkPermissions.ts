@@ -40,7 +40,8 @@ try {
   assert.match(manifest, /android:usesCleartextTraffic="true"/);
 
   const plist = read('ios/Floorplan/Info.plist');
-  assert.match(plist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+  assert.match(plist, /<key>NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
+  assert.doesNotMatch(plist, /NSAllowsLocalNetworking/);
   const texts = ['en', 'it'].map((language) =>
     read(`ios/Floorplan/Supporting/${language}.lproj/InfoPlist.strings`),
   );

@@ -19,8 +19,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       ...purposes,
-      // A hub at home usually speaks plain http.
-      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      // A hub at home usually speaks plain http, often under a name such as ha.lan, which
+      // NSAllowsLocalNetworking does not cover. With both keys set, iOS ignores this one.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
     },
   },
   android: {
