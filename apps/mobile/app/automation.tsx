@@ -1,6 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { AutomationEditor } from '@/features/automations';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+const AutomationEditor = loadOnDemand(
+  async () => (await import('@/features/automations')).AutomationEditor,
+);
 
 export default function AutomationRoute() {
   const { id, draft } = useLocalSearchParams<{ id?: string; draft?: string }>();

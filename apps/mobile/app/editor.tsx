@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '@/features/editor';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/editor')).EditorScreen);

@@ -1,1 +1,3 @@
-export { PlacementScreen as default } from '@/features/placement';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/placement')).PlacementScreen);

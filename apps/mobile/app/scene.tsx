@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { SceneEditor } from '@/features/scenes';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+const SceneEditor = loadOnDemand(async () => (await import('@/features/scenes')).SceneEditor);
 
 export default function SceneRoute() {
   const { id } = useLocalSearchParams<{ id?: string }>();

@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/features/chat';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/chat')).ChatScreen);

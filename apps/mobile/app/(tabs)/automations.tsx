@@ -1,1 +1,3 @@
-export { AutomationsScreen as default } from '@/features/automations';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/automations')).AutomationsScreen);

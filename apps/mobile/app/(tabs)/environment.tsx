@@ -1,1 +1,3 @@
-export { EnvironmentScreen as default } from '@/features/environment';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/environment')).EnvironmentScreen);

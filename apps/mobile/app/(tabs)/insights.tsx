@@ -1,1 +1,3 @@
-export { InsightsScreen as default } from '@/features/insights';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/insights')).InsightsScreen);

@@ -1,1 +1,3 @@
-export { ScenesScreen as default } from '@/features/scenes';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/scenes')).ScenesScreen);

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/settings')).SettingsScreen);
