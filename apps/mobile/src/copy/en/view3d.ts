@@ -11,7 +11,7 @@ export const view3d = {
   replay: {
     label: 'Replay the last 24 hours',
     span: 'Last 24 h',
-    viewOnly: 'Replay, view only',
+    viewOnly: 'View only',
     now: 'Now',
   },
   openFor: 'Open for {{time}}',

@@ -30,7 +30,7 @@ export function getFittingRole(accessory: AccessoryInfo): FittingRole | null {
 }
 
 function addLamp({ solid, sheer }: Writers, lamp: Fitting): void {
-  const brush = { slot: lamp.slot };
+  const brush = { slot: lamp.slot, finish: FINISH.hanging };
   const ids = GLOBE.map((normal) => {
     const height = LAMP_HEIGHT_M + normal[1] * GLOBE_M;
     return solid.addVertex(
@@ -46,7 +46,7 @@ function addLamp({ solid, sheer }: Writers, lamp: Fitting): void {
   }
   const top = LAMP_HEIGHT_M + GLOBE_M;
   const cord = circleAround(lamp, 0.008, 3);
-  addSides(solid, cord, cord, [top, top + 0.3], { slot: PAINT.metal });
+  addSides(solid, cord, cord, [top, top + 0.3], { ...brush, slot: PAINT.metal });
   addMark(sheer, lift(lamp, LAMP_HEIGHT_M), 0.7, { ...brush, finish: FINISH.halo }, 'upright');
 }
 

@@ -128,7 +128,7 @@ const buildStairs: Build = (pen, width, depth) => {
   treads.forEach(([y, size], index) => {
     const height = (1.3 * (treads.length - index)) / treads.length;
     pen('cabinet', [0.01, y, width - 0.02, size], [0, height - 0.03]);
-    pen('wood', [0, y + 0.03, width, size - 0.02], [height - 0.03, height]);
+    pen('wood', [0, y, width, size - 0.05], [height - 0.03, height]);
   });
 };
 

@@ -23,10 +23,13 @@ export const FINISH = {
   tiles: 3,
   slats: 4,
   folds: 5,
-  glass: 6,
-  halo: 7,
-  rings: 8,
-  waves: 9,
+  /** Casts no shadow, which would lie far from a lamp that hangs from no ceiling. */
+  hanging: 6,
+  glass: 7,
+  /** From here on they are marks, which are left out while they are clear. */
+  halo: 8,
+  rings: 9,
+  waves: 10,
 } as const;
 
 /** The first slots of the look table: materials that the whole house shares. */

@@ -50,7 +50,8 @@ export const DEPTH_VERTEX = /* glsl */ `
   ${PLACE}
   void main() {
     Placed p = place();
-    gl_Position = p.isGone ? NOWHERE : projectionMatrix * modelViewMatrix * vec4(p.position, 1.0);
+    bool casts = !p.isGone && int(tag.y) != ${FINISH.hanging};
+    gl_Position = casts ? projectionMatrix * modelViewMatrix * vec4(p.position, 1.0) : NOWHERE;
   }
 `;
 

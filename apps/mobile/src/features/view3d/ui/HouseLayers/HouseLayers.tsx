@@ -79,6 +79,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
             />
           ))}
       {isLabelled &&
+        (layer === 'environment' || isAlone || isRoomy) &&
         rooms.map((geometry) => {
           const { id } = geometry.room;
           const room = byDrawnId.get(id);

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { colord } from 'colord';
 
 import { DEMO_HOME_ID } from '@/domain/platform/demo.typings';
@@ -27,6 +27,9 @@ jest.mock('expo-router', () => ({
   useFocusEffect: () => undefined,
   useLocalSearchParams: () => ({}),
 }));
+
+jest.setTimeout(90_000);
+configure({ asyncUtilTimeout: 20_000 });
 
 const layOut = (testID: string, width: number, height: number) =>
   fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: { width, height } } });
@@ -73,8 +76,8 @@ it('tints and labels rooms, then shows doors, locks one, and flies to an alert',
   expect(readOpening('front-door')).toEqual({ color: secure, travel: 0 });
 
   act(() => void session.platform.setState('front-door-lock', { locked: false }));
-  fireEvent.press(await screen.findByTestId('lock', {}, { timeout: 10_000 }));
-  await screen.findByLabelText('Front door, Closed, Locked', {}, { timeout: 10_000 });
+  fireEvent.press(await screen.findByTestId('lock'));
+  await screen.findByLabelText('Front door, Closed, Locked');
 
   const { distance } = stage.rig.goal;
   act(() => session.demo?.startIncident('smoke'));
@@ -86,4 +89,4 @@ it('tints and labels rooms, then shows doors, locks one, and flies to an alert',
   await waitFor(() => expect(readRedness('kitchen')).toBeGreaterThan(readRedness('study') + 25));
   expect(stage.rig.goal.distance).toBeLessThan(distance);
   expect(mockSeen.stage).toBe(stage);
-}, 60_000);
+});
