@@ -1,1 +1,0 @@
-export { View3dRoute } from './View3dRoute';
