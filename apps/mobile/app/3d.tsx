@@ -1,1 +1,3 @@
-export { View3dRoute as default } from '@/features/view3d';
+import { loadOnDemand } from '@/ui/loadOnDemand';
+
+export default loadOnDemand(async () => (await import('@/features/view3d')).View3dScreen);

@@ -1,1 +1,1 @@
-export { View3dRoute } from './ui/View3dRoute';
+export { View3dScreen } from './ui/View3dScreen';
