@@ -6,18 +6,12 @@ import { ALARM_CODE, FLOORS, type Hub } from './harness';
 
 const ALARM = 'alarm_control_panel.security';
 
-/** Zooms in on an entity's room, where its marker stands alone. */
+/** Shows an entity's floor with only its own type, so that its marker is in no cluster. */
 async function findMarker(page: Page, hub: Hub, entityId: string): Promise<Locator> {
-  for (const { level, rooms } of FLOORS) {
-    for (const [name, entityIds] of Object.entries(rooms)) {
-      if (!entityIds.includes(entityId)) continue;
-      await page.getByTestId(`floor-${level}`).click();
-      await page
-        .getByTestId(/^room-label-/)
-        .filter({ hasText: name })
-        .click();
-    }
-  }
+  const floor = FLOORS.find(({ rooms }) => Object.values(rooms).flat().includes(entityId));
+  await page.getByTestId(`floor-${floor?.level}`).click();
+  const chip = page.getByTestId(`filter-${entityId.split(/[._]/)[0]}`);
+  if (!(await chip.isChecked())) await chip.click();
   return getMarker(page, await hub.getAccessoryId(entityId));
 }
 
@@ -28,6 +22,8 @@ async function openControls(page: Page, hub: Hub, entityId: string): Promise<Loc
 
 test("lays out the hub's floors and rooms", async ({ page, hub }) => {
   await connectHub(page, hub);
+  // A crowded room gives up its label to its markers.
+  await page.getByTestId('filter-alarm').click();
   for (const { level, name, rooms } of FLOORS) {
     await expect(page.getByTestId(`floor-${level}`)).toContainText(name);
     await page.getByTestId(`floor-${level}`).click();
@@ -83,7 +79,6 @@ test('the alarm arms with its code, goes off, and refuses a wrong code', async (
   };
   await connectHub(page, hub);
   try {
-    await page.getByTestId('filter-alarm').click();
     const controls = await openControls(page, hub, ALARM);
     await controls.getByTestId('alarm-away').click();
     await enterCode(ALARM_CODE);
