@@ -55,7 +55,7 @@ export const rooms = {
   },
   advice: {
     on: 'Tap a light or an outlet to switch it.',
-    open: 'Doors and windows have to be closed by hand.',
+    open: 'Close or lock these before you leave.',
     comfort: 'Here is what measures each room, and what could help.',
     silent: 'Check their power or batteries. Hide one to stop counting it.',
     battery: 'Change or charge these soon.',

@@ -15,9 +15,9 @@ import { showToast } from '@/store/promptStore';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { Toggle } from '@/ui/Toggle';
 
 interface SaveSceneSheetProps {
   /** Under the title. */
@@ -72,16 +72,20 @@ export function SaveSceneSheet(props: SaveSceneSheetProps) {
       <View>
         {actions.map(({ accessoryId, state }) => {
           const title = byId.get(accessoryId)?.name ?? '';
+          const isKept = !leftOut[accessoryId];
           return (
             <Row
               key={accessoryId}
               title={title}
               caption={describeChange(state, format)}
               trailing={
-                <Toggle
+                <IconButton
+                  role="checkbox"
                   label={t('rooms.scene.include', { name: title })}
-                  value={!leftOut[accessoryId]}
-                  onChange={(isKept) => setLeftOut({ ...leftOut, [accessoryId]: !isKept })}
+                  aria-checked={isKept}
+                  icon={isKept ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                  tone={isKept ? 'accent' : 'muted'}
+                  onPress={() => setLeftOut({ ...leftOut, [accessoryId]: isKept })}
                 />
               }
             />

@@ -24,7 +24,7 @@ export const TileGrid = memo(function TileGrid({ ids, cells, showsRooms }: TileG
   const { t } = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const { shown, restCount, isExpanded, showMore, showLess } = useUsefulIds(ids, cells);
-  const isPaired = Math.min(width, 400) >= PAIR_WIDTH * fontScale;
+  const isPaired = ids.length > 1 && Math.min(width, 400) >= PAIR_WIDTH * fontScale;
   const cell = isPaired ? styles.half : styles.whole;
   const hasButton = restCount > 0 || isExpanded;
   if (shown.length === 0) return null;

@@ -73,9 +73,11 @@ export function RoomDevicesGroup({ room, title, members, latest }: GroupProps) {
 
   return (
     <View style={[styles.group, { borderColor }]}>
-      <Text variant="label" tone="muted" role="heading" aria-level={3} style={styles.title}>
-        {title}
-      </Text>
+      {title !== room.name && (
+        <Text variant="label" tone="muted" role="heading" aria-level={3} style={styles.title}>
+          {title}
+        </Text>
+      )}
       {lampIds && <SharedDimmer ids={lampIds} />}
       {shown.map((id) => (
         <DeviceRow key={id} id={id} room={room} entry={latest.get(id)} />
