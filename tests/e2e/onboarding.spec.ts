@@ -104,3 +104,16 @@ test('an unknown address offers the way back to the map @phone', async ({ page }
   await page.getByRole('button', { name: 'Go to the map' }).click();
   await expect(page.getByTestId('map')).toBeVisible();
 });
+
+test('a screen that fails offers the way back to the map @tablet', async ({
+  page,
+  allowErrors,
+}) => {
+  allowErrors(/./);
+  await openDemo(page);
+  await page.route('**/*.js', (route) => route.abort());
+  await page.getByTestId('open-3d').click();
+  await expect(page.getByTestId('crash')).toContainText('Your plan and settings are safe');
+  await page.getByRole('button', { name: 'Go to the map' }).click();
+  await expect(page.getByTestId('marker-hall-light')).toBeVisible();
+});

@@ -3,8 +3,8 @@ import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
-import { it } from './it';
+import { BUNDLED } from './bundled';
+import type { en } from './en';
 
 export const LANGUAGES = ['en', 'it'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -21,7 +21,14 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  resources: { en: { translation: en }, it: { translation: it } },
+  resources: BUNDLED,
   // React renders text as text, and a name with braces in it is never read as a template.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+export async function speakLanguage(language: Language): Promise<void> {
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle('it', 'translation', (await import('./it')).it);
+  }
+  await i18n.changeLanguage(language);
+}

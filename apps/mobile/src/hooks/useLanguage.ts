@@ -1,10 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import type { Language } from '@/copy/i18n';
-import { useLanguageStore } from '@/store/languageStore';
 
-import { useServices } from './useServices';
-
-/** The user's choice, else the system's. */
+/** The one being spoken: the user's choice, else the system's. */
 export function useLanguage(): Language {
-  const { locale } = useServices();
-  return useLanguageStore(({ language }) => language ?? locale.language);
+  return useTranslation().i18n.language as Language;
 }

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { i18n } from '@/copy/i18n';
+import { i18n, speakLanguage } from '@/copy/i18n';
 import { ServicesContext } from '@/hooks/services';
 import { useLanguageStore } from '@/store/languageStore';
 import { loadAppStores } from '@/store/scopes';
@@ -37,15 +37,14 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
-    const speak = () => {
-      const language = useLanguageStore.getState().language ?? services.locale.language;
-      void i18n.changeLanguage(language);
-      tellPlatformLanguage(language);
-    };
-    // Without its fonts the app still works, and a browser swaps them in when they arrive.
+    // Without its fonts or its language the app still works, in the system's font or in English.
+    const speak = () =>
+      speakLanguage(useLanguageStore.getState().language ?? services.locale.language)
+        .then(() => tellPlatformLanguage(i18n.language))
+        .catch(() => undefined);
     const fonts = loadFonts().catch(() => undefined);
-    void Promise.all([loadAppStores(), Platform.OS !== 'web' && fonts]).then(() => {
-      speak();
+    // A browser swaps fonts in when they arrive.
+    void Promise.all([loadAppStores().then(speak), Platform.OS !== 'web' && fonts]).then(() => {
       setIsReady(true);
       return hideAsync();
     });

@@ -32,22 +32,25 @@ export function HomeProvider({ fallback, children }: HomeProviderProps) {
   // Only the demo home's names depend on the language.
   const homeLanguage = selected?.homeId === DEMO_HOME_ID ? language : 'en';
   const [opened, setOpened] = useState<{ selected: object; session: Session | null } | null>(null);
+  const [failure, setFailure] = useState<unknown>(null);
 
   useEffect(() => {
     if (!selected) return;
     let isWanted = true;
     const opening = openHome(services, selected.homeId, homeLanguage);
-    void opening.then((session) => isWanted && setOpened({ selected, session }));
+    opening.then((session) => isWanted && setOpened({ selected, session }), setFailure);
     return () => {
       isWanted = false;
       clearPrompts();
-      void opening.then((session) => {
+      opening.then((session) => {
         session?.close();
         queryClient.removeQueries({ queryKey: [session?.id] });
-      });
+      }, setFailure);
     };
   }, [services, queryClient, selected, homeLanguage]);
 
+  // The error boundary offers to try again.
+  if (failure) throw failure;
   if (!selected) return fallback;
   if (opened?.selected !== selected) return null;
   if (!opened.session) return fallback;

@@ -5,12 +5,12 @@ import { readHubToken } from '@/hooks/hubToken';
 import { newId } from '@/hooks/newId';
 import type { Services } from '@/hooks/services';
 import { openSession, type Session } from '@/hooks/session';
-import { createDemoPlatform } from '@/services/platform/demo';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useDemoStore } from '@/store/demoStore';
 import { loadHomeStores } from '@/store/scopes';
 
-function openDemo({ locale }: Services, language: Language): Session {
+async function openDemo({ locale }: Services, language: Language): Promise<Session> {
+  const { createDemoPlatform } = await import('@/services/platform/demo');
   const demo = createDemoPlatform({
     language,
     timeZone: locale.timeZone,

@@ -105,7 +105,6 @@ test('whichever write is cut off, the last saved value or the new one opens', as
       for (const [round, cutAt] of cuts.entries()) {
         const file = await open();
         expect(file.value).toBe(saved);
-        await file.write(saved);
         let writes = 0;
         behave({
           async setItem(key, text) {

@@ -88,6 +88,9 @@ export async function openStoredValue<T>(
   const hasLostCopy = newest !== undefined && slots.length < newest.slots.length;
   while (slots.length < copies) slots.push(Math.max(-1, ...taken, ...slots) + 1);
 
+  // A stale copy is written first, so that a cut-off write never hits the only current one.
+  slots.sort((a, b) => (envelopes.get(a)?.revision ?? 0) - (envelopes.get(b)?.revision ?? 0));
+
   let revision = newest?.revision ?? 0;
   let latest: T;
   let waiting: Promise<boolean> | null = null;
@@ -105,6 +108,7 @@ export async function openStoredValue<T>(
     } catch {
       // The first copy alone holds the value whole.
       if (written === 0) report('writeFailed');
+      else slots.reverse();
     }
     return written > 0;
   }
