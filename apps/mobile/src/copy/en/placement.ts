@@ -6,7 +6,7 @@ export const placement = {
   progress: '{{placed}} of {{total}} placed',
   previous: 'Previous room',
   next: 'Next room',
-  hint: 'Drag a device onto the plan, or tap it and then its place.',
+  hint: 'Drag a device here, or tap it and then its place.',
   hintChosen: 'Tap where {{name}} is.',
   skip: 'Skip',
   skipNamed: 'Skip {{name}}',

@@ -8,7 +8,7 @@ export const placement: typeof english = {
   progress: '{{placed}} su {{total}} posizionati',
   previous: 'Stanza precedente',
   next: 'Stanza successiva',
-  hint: 'Trascina un dispositivo sulla pianta, oppure toccalo e poi tocca il suo posto.',
+  hint: 'Trascina qui un dispositivo, o toccalo e poi tocca il suo posto.',
   hintChosen: 'Tocca dove si trova {{name}}.',
   skip: 'Salta',
   skipNamed: 'Salta {{name}}',

@@ -39,13 +39,13 @@ const USUAL_AREA_M2: Record<RoomUse, number> = {
 };
 
 /** What a room's name and the margin along its walls take up. */
-const SPARE_AREA_M2 = 4;
+const SPARE_AREA_M2 = 5.5;
 const ORIGIN = { x: 2, y: 2 };
 
 function makeBrief(source: PlatformRoom, accessories: AccessoryInfo[] = []): RoomBrief {
   const use = guessRoomUse(source.name);
   // A marker that is tied to an opening is off the grid of the others, and takes more room.
-  const markers = accessories.length + accessories.filter(getWantedOpening).length / 2;
+  const markers = accessories.length + accessories.filter(getWantedOpening).length;
   const area = Math.max(USUAL_AREA_M2[use], SPARE_AREA_M2 + markers * MARKER_AREA_M2);
   return { source, use, area, accessories };
 }

@@ -1,11 +1,11 @@
 import type { Bounds } from '../../geometry/geometry.typings';
 
-export const NAME_STRIP_M = 0.8;
-const NAME_WIDTH_M = 2;
+export const NAME_STRIP_M = 1.15;
+const NAME_WIDTH_M = 2.6;
 
 /** The bottom centre of a room, which is kept free for its name. */
 export function getNameStrip(room: Bounds): Bounds {
-  const width = Math.min(NAME_WIDTH_M, room.width / 2);
-  const height = Math.min(NAME_STRIP_M, room.height / 3);
+  const width = Math.min(NAME_WIDTH_M, room.width * 0.6);
+  const height = Math.min(NAME_STRIP_M, room.height / 3.5);
   return { x: room.x + (room.width - width) / 2, y: room.y + room.height - height, width, height };
 }

@@ -3,6 +3,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
 import type { Point } from '@/domain/plan/plan.schema';
+import { shortenName } from '@/domain/rooms/shortName';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/theme';
 import { Button } from '@/ui/Button';
@@ -60,7 +61,7 @@ export function DeviceRow({ accessory, flow, carrying, onDrop }: DeviceRowProps)
         style={styles.words}
       >
         <Text variant="name" numberOfLines={2}>
-          {name}
+          {flow.step.room ? shortenName(name, flow.step.room.name) : name}
         </Text>
         <Text variant="small" tone={status === 'placed' && !isChosen ? 'success' : 'muted'}>
           {t(`placement.status.${status}`)}
