@@ -38,6 +38,8 @@ export const planFile = {
   nothingChanged: 'Your plan has not changed.',
   refused: {
     tooLarge: 'The file is larger than 10 MB.',
+    tooLargeToKeep:
+      'The plan in the file takes over 1.8 MB, which is more than a phone can store in one piece.',
     empty: 'The file is empty.',
     notJson: 'The file is not valid JSON. It may be cut short, or have a comment or a stray comma.',
     notAPlan: 'The file has no list of rooms. Choose an export from this app, or an outline file.',

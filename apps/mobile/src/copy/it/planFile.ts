@@ -40,6 +40,8 @@ export const planFile: typeof english = {
   nothingChanged: 'La tua pianta non è cambiata.',
   refused: {
     tooLarge: 'Il file supera i 10 MB.',
+    tooLargeToKeep:
+      'La pianta nel file supera 1,8 MB, più di quanto un telefono possa salvare in un solo blocco.',
     empty: 'Il file è vuoto.',
     notJson:
       'Il file non è JSON valido. Potrebbe essere troncato o contenere un commento o una virgola di troppo.',

@@ -7,6 +7,8 @@ import type { Room } from '../plan/plan.schema';
 import type { Refusal } from './planFile.typings';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+/** Android cannot read back a stored value of 2 MB. This leaves a margin for later edits. */
+export const MAX_PLAN_LENGTH = 1_800_000;
 export const MAX_ROOMS = 1000;
 const MAX_ROOM_CORNERS = 1000;
 const MAX_PARTS = 50_000;

@@ -5,6 +5,7 @@ import type { HomeSettings } from '../rooms/homeSettings';
 
 export type RefusalCause =
   | 'tooLarge'
+  | 'tooLargeToKeep'
   | 'empty'
   | 'notJson'
   | 'notAPlan'

@@ -101,6 +101,7 @@ const REFUSED: [cause: string, data: unknown, subject?: string][] = [
   ['notMetres', { rooms: [room('Hall', rectangle(0, 0, 400, 300))] }],
   ['unknownUnits', { units: 'px', rooms: [room('Hall')] }, 'px'],
   ['badValue', { rooms: [{ polygon: [{ x: 0, y: null }] }] }, 'rooms[0].polygon[0].y'],
+  ['tooLargeToKeep', { ...backup(), plan: { ...TWO_ROOMS, id: 'x'.repeat(2_000_000) } }],
   ['newerVersion', { ...backup(), version: 2 }],
   [
     'badValue',

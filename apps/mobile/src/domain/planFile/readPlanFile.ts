@@ -1,5 +1,5 @@
 import { BACKUP_FORMAT, readBackup } from './backupFile';
-import { MAX_FILE_BYTES, MAX_ROOMS } from './limits';
+import { MAX_FILE_BYTES, MAX_PLAN_LENGTH, MAX_ROOMS } from './limits';
 import type { ImportContext, PlanFileResult } from './planFile.typings';
 import { readOutline } from './readOutline';
 
@@ -25,6 +25,9 @@ export function readPlanFile(text: string, context: ImportContext): PlanFileResu
   const holder = isBackup ? data.plan : data;
   const rooms = isRecord(holder) ? holder.rooms : undefined;
   if (Array.isArray(rooms) && rooms.length > MAX_ROOMS) return { cause: 'tooManyRooms' };
-  if (isBackup) return readBackup(data, context);
-  return Array.isArray(rooms) ? readOutline(data, context) : { cause: 'notAPlan' };
+  if (!isBackup && !Array.isArray(rooms)) return { cause: 'notAPlan' };
+
+  const result = isBackup ? readBackup(data, context) : readOutline(data, context);
+  const isTooLong = 'plan' in result && JSON.stringify(result.plan).length > MAX_PLAN_LENGTH;
+  return isTooLong ? { cause: 'tooLargeToKeep' } : result;
 }

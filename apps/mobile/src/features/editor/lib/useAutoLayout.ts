@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { layOutRooms } from '@/domain/plan/layOutRooms';
+import { storePlan } from '@/hooks/storePlan';
 import { useFormat } from '@/hooks/useFormat';
 import { useDirectory } from '@/hooks/useHome';
 import { usePlacingOptions } from '@/hooks/usePlacing';
 import { useSession } from '@/hooks/useSession';
-import { usePlanStore } from '@/store/planStore';
 import { showToast } from '@/store/promptStore';
 
 /** "Lay out my rooms". If the platform has not listed its rooms yet, it waits for them. */
@@ -24,7 +24,7 @@ export function useAutoLayout(onSaved: () => void) {
       showToast({ text, isProblem: true });
       return;
     }
-    await usePlanStore.save({ plan });
+    if (!(await storePlan(plan))) return;
     onSaved();
     router.dismissTo('/');
   });

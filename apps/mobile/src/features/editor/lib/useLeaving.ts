@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { fitGrid } from '@/domain/plan/fitGrid';
 import { listUnplaced } from '@/domain/plan/listUnplaced';
 import { goBack } from '@/hooks/goBack';
+import { storePlan } from '@/hooks/storePlan';
 import { useFormat } from '@/hooks/useFormat';
 import { useDirectory, usePlan } from '@/hooks/useHome';
 import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 import { useMapStore } from '@/store/mapStore';
-import { usePlanStore } from '@/store/planStore';
 import { ask, showToast } from '@/store/promptStore';
 
 import { useEditor, useEditorState } from './useEditor';
@@ -54,7 +54,7 @@ export function useSave() {
     const { settings } = history.present;
     const plan = fitGrid({ ...history.present.plan, updatedAt: Date.now() });
     setIsBusy(true);
-    const isStored = await usePlanStore.save({ plan });
+    const isStored = await storePlan(plan);
     setIsBusy(false);
     // The store has told the user why. The draft stays, and so does the editor.
     if (!isStored) return;

@@ -1,4 +1,5 @@
 import type { Draft } from '@/domain/editor/editor.typings';
+import { storePlan } from '@/hooks/storePlan';
 import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 import { usePlanStore } from '@/store/planStore';
 import { showToast } from '@/store/promptStore';
@@ -11,10 +12,7 @@ export async function replacePlan({ plan, settings }: Draft, message: string): P
     if (settings) void useHomeSettingsStore.save(before.settings);
   }
 
-  if (!(await usePlanStore.save({ plan }))) {
-    restore();
-    return;
-  }
+  if (!(await storePlan(plan))) return;
   if (settings) await useHomeSettingsStore.save(settings);
   showToast({ text: message, onUndo: restore });
 }
