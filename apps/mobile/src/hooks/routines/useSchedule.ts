@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { Automation } from '@/domain/routines/automation.typings';
 import type { SkipOnce } from '@/domain/routines/rule.schema';
@@ -13,7 +13,7 @@ import {
 import { useHomeStore } from '@/store/homeStore';
 import { useSkipStore } from '@/store/routineStores';
 
-import { useHome } from '../useHome';
+import { useDirectory, useHome } from '../useHome';
 import { useNow } from '../useNow';
 import { usePlatformQuery } from '../usePlatformQuery';
 import { useScenes } from '../useScenes';
@@ -76,6 +76,8 @@ export function useSchedulePlace(): Place {
 }
 
 export function useAutomationListing() {
+  // The map comes first: a hub is asked about each automation.
+  const enabled = useDeferredValue(useDirectory().status === 'ready');
   return usePlatformQuery(
     ['automations'],
     async ({ platform }): Promise<Listing> => {
@@ -85,7 +87,7 @@ export function useAutomationListing() {
       ]);
       return { automations, skips };
     },
-    { staleTime: Infinity },
+    { staleTime: Infinity, enabled },
   );
 }
 

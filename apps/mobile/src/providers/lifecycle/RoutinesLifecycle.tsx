@@ -20,7 +20,7 @@ export function RoutinesLifecycle() {
   const hasSkips = useSkipStore(({ skips }) => skips.length > 0) || !!listing?.skips.length;
 
   usePlatformQuery(['runs'], ({ platform, homeId }) => takeInRuns(platform, homeId, timeZone), {
-    enabled: isKnown,
+    enabled: listing !== undefined,
   });
 
   useEffect(() => {

@@ -1,16 +1,17 @@
 import type { Format } from '@/hooks/format/createFormat';
 
-type Translate = (key: string, values?: object) => string;
-
-/** Hundreds of events share a few phrases, and looking one up costs more than laying out its marker. */
-export function rememberWords(format: Format): Format {
-  const translate = format.t as Translate;
-  const phrases = new Map<string, string>();
-  const t: Translate = (key, values) => {
-    const id = values ? key + JSON.stringify(values) : key;
-    const phrase = phrases.get(id) ?? translate(key, values);
-    phrases.set(id, phrase);
-    return phrase;
+function remember<Args extends unknown[]>(word: (...args: Args) => string) {
+  const known = new Map<string, string>();
+  return (...args: Args) => {
+    const key = JSON.stringify(args);
+    const words = known.get(key) ?? word(...args);
+    known.set(key, words);
+    return words;
   };
-  return { ...format, t: t as Format['t'] };
+}
+
+/** Events share a few phrases, and a new command leaves the others' words as they were. */
+export function rememberWords(format: Format): Format {
+  const t = remember(format.t as (key: string, values?: object) => string) as Format['t'];
+  return { ...format, t, time: remember(format.time), date: remember(format.date) };
 }
