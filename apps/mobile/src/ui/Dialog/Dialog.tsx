@@ -5,6 +5,7 @@ import { usePalette } from '@/theme';
 
 import { Card } from '../Card';
 import { KeyboardAvoider } from '../Keyboard';
+import { SEE_THROUGH_MODAL } from '../Overlay';
 import { Text } from '../Text';
 import { styles } from './Dialog.styles';
 
@@ -22,14 +23,7 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const palette = usePalette();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <Modal {...SEE_THROUGH_MODAL} aria-label={title} onRequestClose={onDismiss}>
       <KeyboardAvoider style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
           <Card testID="dialog" style={styles.card}>

@@ -1,2 +1,3 @@
 export { OverlayOutlet, OverlayProvider } from './Overlay';
 export { useIsSheetOpen } from './useIsSheetOpen';
+export { SEE_THROUGH_MODAL } from './Overlay.const';

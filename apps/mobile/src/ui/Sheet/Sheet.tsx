@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, useLayout, usePalette } from '@/theme';
 
 import { KeyboardAvoider } from '../Keyboard';
-import { OverlayOutlet } from '../Overlay';
+import { OverlayOutlet, SEE_THROUGH_MODAL } from '../Overlay';
 import { SheetHeader } from '../SheetHeader';
 import { styles } from './Sheet.styles';
 import type { SheetProps } from './Sheet.typings';
@@ -22,14 +22,7 @@ export function Sheet({ children, testID, ...header }: SheetProps) {
   const colors = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal {...SEE_THROUGH_MODAL} aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Pressable
           aria-hidden
