@@ -7,7 +7,7 @@ import type { HubClient } from '../client.typings';
 import { planCalls } from '../commands';
 import { ALARM_STATES } from '../mappers/alarm';
 import { readCelsius } from '../mappers/attributes';
-import { CLIMATE_MODES, getClimateUnit } from '../mappers/climate';
+import { CLIMATE_MODES } from '../mappers/climate';
 import { readBrightness, readColor } from '../mappers/light';
 import { getDomain } from '../mirror/entityStates';
 import { asNumber, asPercent, asRecord, compact, lookUp } from '../wireValues';
@@ -56,10 +56,7 @@ function readChange(client: HubClient, entityId: string, service: string, data: 
     return compact({ alarm: state as StateChange['alarm'] });
   }
   if (service.startsWith('turn_') && !POWERED_DOMAINS.includes(domain)) return {};
-  const unit = getClimateUnit(
-    client.entities.get(entityId)?.attributes ?? {},
-    client.getFacts().unit,
-  );
+  const { unit } = client.getFacts();
   return compact(lookUp(CALLS, service)?.(data, unit) ?? {});
 }
 
