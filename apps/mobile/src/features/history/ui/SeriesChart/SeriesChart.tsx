@@ -64,7 +64,8 @@ export function SeriesChart({ accessoryId, metric, range, band }: SeriesChartPro
 
   const value = cursorAt === null ? present : getValueAt(points, cursorAt);
   const reading = value === null ? t('common.noData') : format.reading(metric, value);
-  const trend = getTrend(points, metric, span.to);
+  // The longer ranges are too coarse to tell of the last hour.
+  const trend = range === '24h' && getTrend(points, metric, span.to);
   const remarks = [
     value !== null && band !== null && t(`comfort.level.${rateReading(metric, value, band)}`),
     cursorAt === null ? trend && t(`chart.trend.${trend}`) : describeTime(cursorAt),
