@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 
-import { takeInRuns } from '@/hooks/routines/takeInRuns';
 import { useAutomationListing, useSkipKeeper } from '@/hooks/routines/useSchedule';
+import { watchRuns } from '@/hooks/routines/watchRuns';
 import { useDirectory, useHome } from '@/hooks/useHome';
 import { useNow } from '@/hooks/useNow';
-import { usePlatformQuery } from '@/hooks/usePlatformQuery';
-import { useLink } from '@/hooks/useSession';
+import { useLink, useSession } from '@/hooks/useSession';
 import { useSkipStore } from '@/store/routineStores';
 
 /** Keeps the log of runs up to date, and settles skips: at every start, and as they fall due. */
 export function RoutinesLifecycle() {
+  const { platform, homeId } = useSession();
   const { timeZone } = useHome();
   // Until the home is read, its time zone and location may not be known.
   const isKnown = useDirectory().status === 'ready';
@@ -18,10 +18,12 @@ export function RoutinesLifecycle() {
   const listing = useAutomationListing().data;
   const now = useNow();
   const hasSkips = useSkipStore(({ skips }) => skips.length > 0) || !!listing?.skips.length;
+  const isListed = isLive && listing !== undefined;
 
-  usePlatformQuery(['runs'], ({ platform, homeId }) => takeInRuns(platform, homeId, timeZone), {
-    enabled: listing !== undefined,
-  });
+  useEffect(
+    () => (isListed ? watchRuns(platform, homeId, timeZone) : undefined),
+    [isListed, platform, homeId, timeZone],
+  );
 
   useEffect(() => {
     // Whatever fails here stays due, and is tried again in a minute.

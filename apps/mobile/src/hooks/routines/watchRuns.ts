@@ -1,4 +1,4 @@
-import type { AutomationPlatform } from '@/domain/routines/automation.typings';
+import type { HomePlatform, Unsubscribe } from '@/domain/platform/platform.typings';
 import { getRibbonSpan } from '@/domain/schedule/ribbonEvents';
 import { mergeRuns } from '@/domain/schedule/runLog';
 import { DAY, MINUTE } from '@/domain/time';
@@ -10,11 +10,7 @@ import { useRunLogStore } from '@/store/routineStores';
 const OVERLAP = 15 * MINUTE;
 
 /** Copies to the local log what has run since the last entry, also while the app was closed. */
-export async function takeInRuns(
-  platform: AutomationPlatform,
-  homeId: string,
-  timeZone: string,
-): Promise<number> {
+async function takeInRuns(platform: HomePlatform, homeId: string, timeZone: string): Promise<void> {
   await useRunLogStore.whenLoaded();
   const now = Date.now();
   const last = Object.values(useRunLogStore.getState().days).at(-1)?.at(-1);
@@ -23,11 +19,27 @@ export async function takeInRuns(
     from: Math.max(since, now - KEPT_DAYS * DAY),
     to: now + MINUTE,
   });
-  if (useHomeStore.getState().home?.id !== homeId) return 0;
+  if (useHomeStore.getState().home?.id !== homeId) return;
 
   for (const day of new Set(runs.map(({ at }) => getDayNumber(at)))) {
     const found = runs.filter(({ at }) => getDayNumber(at) === day);
     await useRunLogStore.save(day * DAY, (logged = []) => mergeRuns(logged, found));
   }
-  return runs.length;
+}
+
+/** Takes runs in now and whenever the platform reports one, also while a reading is under way. */
+export function watchRuns(platform: HomePlatform, homeId: string, timeZone: string): Unsubscribe {
+  let reading = Promise.resolve();
+  let isQueued = false;
+  function read() {
+    if (isQueued) return;
+    isQueued = true;
+    reading = reading.then(() => {
+      isQueued = false;
+      // What a failed reading misses, the next one takes in.
+      return takeInRuns(platform, homeId, timeZone).catch(() => undefined);
+    });
+  }
+  read();
+  return platform.watch((event) => 'changed' in event && event.changed === 'runs' && read());
 }
