@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { i18n, speakLanguage } from '@/copy/i18n';
 import { ServicesContext } from '@/hooks/services';
 import { useLanguageStore } from '@/store/languageStore';
-import { loadAppStores } from '@/store/scopes';
+import { loadAppStores } from '@/store/loadStores';
 import { PALETTES, SchemeContext } from '@/theme';
 import { KeyboardRoot } from '@/ui/Keyboard';
 

@@ -7,7 +7,7 @@ import type { Services } from '@/hooks/services';
 import { openSession, type Session } from '@/hooks/session';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useDemoStore } from '@/store/demoStore';
-import { loadHomeStores } from '@/store/scopes';
+import { loadHomeStores } from '@/store/loadStores';
 
 async function openDemo({ locale }: Services, language: Language): Promise<Session> {
   const { createDemoPlatform } = await import('@/services/platform/demo');

@@ -8,7 +8,7 @@ import { onScopeOpened, type ScopeKind } from './scopes';
 export type StoredStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Shows a change at once and stores it. Resolves false, after telling the user, if it could not. */
   save(change: Partial<T> | ((state: T) => Partial<T>)): Promise<boolean>;
-  /** For a store whose code may load after its home has opened. */
+  /** For work that may start while a home is still opening. */
   whenLoaded(): Promise<unknown>;
 };
 
