@@ -17,8 +17,8 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')} testID="settings">
       <ConnectionSection />
-      <AiSection />
       <LanguageSection />
+      <AiSection />
       <CalendarSection />
       <LocationSection />
       <WeatherSection />

@@ -5,6 +5,11 @@ import { SPACE } from '@/theme';
 export const styles = StyleSheet.create({
   head: { flexDirection: 'row', gap: SPACE.ms },
   words: { flex: 1, gap: SPACE.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.xs },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+  },
   apply: { flexShrink: 1 },
 });
