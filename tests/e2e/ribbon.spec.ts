@@ -72,6 +72,8 @@ test("acceptance 6: a skipped run shows as skipped and does not happen, and tomo
   await expect(getMoment(page, /Dishwasher, Tomorrow, 22:00 · Upcoming/)).toHaveCount(1);
 
   await page.clock.fastForward('03:05:00');
+  // A tablet rests after so long without a touch.
+  if (test.info().project.name === 'tablet') await page.getByTestId('rest-screen').click();
   await expect(getMoment(page, /Good night, Today, 23:00 · Ran/)).toHaveCount(1);
   await expect(getMarker(page, 'hall-light')).not.toBeChecked();
   await expect(getMarker(page, 'dishwasher-outlet')).not.toBeChecked();

@@ -59,6 +59,7 @@ test('an automation made in the editor shows on the ribbon and fires on its days
   await expect(getMoment(page, /Workshop, Tomorrow/)).toHaveCount(0);
   await expect(getMarker(page, 'garage-light')).not.toBeChecked();
   await page.clock.fastForward('31:00');
+  if (test.info().project.name === 'tablet') await page.getByTestId('rest-screen').click();
   await expect(getMarker(page, 'garage-light')).toBeChecked();
 });
 
