@@ -35,6 +35,7 @@ export function placeLabel(
   const rows = [bounds.y + bounds.height - edge, centre.y, bounds.y + edge];
   if (prefersMiddle) rows.unshift(centre.y, centre.y + height);
 
+  const outline = shapes.flatMap((shape) => [...shape.outline, ...shape.holes.flat()]);
   const fits = ({ x, y, width }: LabelBox) => {
     const corners = [-1, 1].flatMap((across) =>
       [-1, 1].map((down) => ({ x: x + (across * width) / 2, y: y + (down * height) / 2 })),
@@ -44,7 +45,10 @@ export function placeLabel(
         Math.abs(marker.x - x) < width / 2 + markerRadius &&
         Math.abs(marker.y - y) < height / 2 + markerRadius,
     );
-    return !isCovered && corners.every((corner) => isInShapes(corner, shapes));
+    const isCrossed = outline.some(
+      (corner) => Math.abs(corner.x - x) < width / 2 && Math.abs(corner.y - y) < height / 2,
+    );
+    return !isCovered && !isCrossed && corners.every((corner) => isInShapes(corner, shapes));
   };
 
   const widest = Math.min(needs.width, bounds.width - 2 * WALL_GAP_M);

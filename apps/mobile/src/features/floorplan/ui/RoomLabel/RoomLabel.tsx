@@ -17,7 +17,7 @@ import { placeLabel } from '../../lib/placeLabel';
 import { styles } from './RoomLabel.styles';
 
 /** Of Inter at the label's size. Measuring each name would cost a layout pass. */
-const LETTER_WIDTH = 7;
+const LETTER_WIDTH = { small: 6.8, wide: 10 };
 const MARKER_RADIUS = 17;
 
 interface RoomLabelProps {
@@ -31,13 +31,18 @@ interface RoomLabelProps {
   hasReading: boolean;
 }
 
+function guessWidth(text: string): number {
+  const small = text.match(/[a-ln-vx-zà-ÿ0-9 .,'’]/g)?.length ?? 0;
+  return small * LETTER_WIDTH.small + (text.length - small) * LETTER_WIDTH.wide;
+}
+
 function Label(props: RoomLabelProps & { reading?: string; spokenReading?: string }) {
   const { frame, shape, room, markers = [], strays = [], reading, spokenReading } = props;
   const { scale } = frame;
   const isNumber = /\d/.test(reading ?? '');
   const height = TYPE.tag.lineHeight + (reading ? TYPE.heading.lineHeight : 0);
-  const letters = Math.max(room.name.length, (reading?.length ?? 0) * (isNumber ? 1.5 : 1));
-  const width = letters * LETTER_WIDTH + 4;
+  const readingWidth = guessWidth(reading ?? '') * (isNumber ? 1.5 : 1);
+  const width = Math.max(guessWidth(room.name), readingWidth) + 4;
   const box = placeLabel(shape, [...markers, ...strays], {
     width: width / scale,
     height: height / scale,
