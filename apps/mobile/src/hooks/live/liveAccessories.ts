@@ -28,7 +28,7 @@ export class LiveAccessories {
   private readonly waiting = new Set<string>();
   private readonly devices = new ListenerIndex();
   private readonly summaries = new ListenerIndex();
-  private readonly devicePacer = new Pacer(() => this.publishWaiting(), 100, 250);
+  private readonly devicePacer = new Pacer(() => this.publishWaiting(), 100, 350);
   private readonly summaryPacer = new Pacer(() => this.summaries.flush(), 100, 750);
   private isLinked = false;
 

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useSize, type Size } from '../Size';
 import { toPlan } from './camera';
+import { getZoomHint } from './layerHints';
 import { useCamera } from './useCamera';
 import { useCameraGestures } from './useCameraGestures';
 import { useWheel } from './useWheel';
@@ -40,6 +41,7 @@ function MeasuredViewport(props: ViewportProps & { size: Size }) {
   const moving = useAnimatedStyle(() => {
     const now = camera.get();
     return {
+      ...getZoomHint(now.scale !== scale),
       transform: [
         { translateX: now.x + extent.x * now.scale },
         { translateY: now.y + extent.y * now.scale },

@@ -23,8 +23,8 @@ const MAX_SCALE = 320;
 const MAX_FITTED_SCALE = 130;
 const FIT_MARGIN = 12;
 /** Share of the viewport drawn beyond each of its edges, so that a pan has something to show. */
-const OVERDRAW = 0.4;
-const WHOLE_PLAN_VIEWPORTS = 3;
+const OVERDRAW = 0.2;
+const WHOLE_PLAN_VIEWPORTS = 2;
 
 export function fitCamera(bounds: Bounds, clear: Bounds): Camera {
   const scale = Math.min(

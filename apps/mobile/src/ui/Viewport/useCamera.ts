@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -6,7 +14,7 @@ import type { Bounds } from '@/domain/geometry/geometry.typings';
 import type { Point } from '@/domain/plan/plan.schema';
 import { MOTION_MS } from '@/theme';
 
-import { fitCamera, getShownPart, getWindow, holds, moveCamera } from './camera';
+import { fitCamera, getShownPart, getWindow, holds, moveCamera, type Camera } from './camera';
 import type { Size } from '../Size';
 import type { ViewportProps } from './Viewport.typings';
 
@@ -37,7 +45,9 @@ export function useCamera(props: ViewportProps & { size: Size }) {
     [rest, width, height, extent],
   );
 
-  const settle = useCallback(() => setRest(camera.get()), [camera]);
+  // In slices, so that laying out a large plan does not hold up the next gesture.
+  const restAt = useCallback((next: Camera) => startTransition(() => setRest(next)), []);
+  const settle = useCallback(() => restAt(camera.get()), [camera, restAt]);
   const settleMove = useCallback(() => {
     settle();
     onMoved?.();
@@ -50,14 +60,14 @@ export function useCamera(props: ViewportProps & { size: Size }) {
     // Laying out at once shows the result sooner, unless it would cut off what is in view.
     const size = { width, height };
     if (holds(getWindow(target, size, extent), getShownPart(from, size, extent))) {
-      scheduleOnRN(setRest, target);
+      scheduleOnRN(restAt, target);
     }
     isGliding.set(true);
     camera.set(
       withTiming({ ...target }, { duration: MOTION_MS }, (hasArrived) => {
         if (!hasArrived) return;
         isGliding.set(false);
-        scheduleOnRN(setRest, target);
+        scheduleOnRN(restAt, target);
       }),
     );
   }

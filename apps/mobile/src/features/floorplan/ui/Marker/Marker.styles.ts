@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '@/theme';
 
@@ -14,5 +14,7 @@ export const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET / 2,
     alignItems: 'center',
     justifyContent: 'center',
+    // Tells a browser that a change in one marker moves nothing else.
+    ...(Platform.OS === 'web' && { contain: 'layout size' }),
   },
 });
