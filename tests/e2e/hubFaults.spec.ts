@@ -133,12 +133,10 @@ test('the map reopens on its floor, and one tap goes to a leak on another', asyn
 test('with the hub down the saved plan still draws, marked out of date @phone', async ({
   page,
   seededHub,
-  allowErrors,
 }) => {
   const hub = await seededHub({ accessories: 13 });
   await setTime(page, '13:00');
   await connectHub(page, hub);
-  allowErrors(new RegExp(`^Failed to load resource.* ${hub.url}/$`));
   hub.faults.down = true;
   await page.reload();
   await expect(page.getByTestId('room-label-hall')).toBeVisible();

@@ -9,6 +9,7 @@ import {
   getMarker,
   openDemo,
   pan,
+  panWithTwo,
   pinch,
   readColour,
   setTime,
@@ -77,6 +78,19 @@ test('a tap opens the right room after an orbit, and no drag does', async ({ pag
   await expect(lamp).toBeChecked();
   await lamp.click();
   await expect(lamp).not.toBeChecked();
+});
+
+test('two fingers slide the house without turning it @phone', async ({ page }) => {
+  await open3d(page, NOON);
+  const locate = () =>
+    Promise.all(['garage', 'living'].map((key) => getCentre(getRoom(page, key))));
+  const before = await locate();
+  await panWithTwo(page, getRoom(page, 'hall'), { x: 70, y: 0 }, 8);
+  await waitForStill(page);
+  for (const [index, { x, y }] of (await locate()).entries()) {
+    expect(x - before[index]!.x).toBeGreaterThan(30);
+    expect(Math.abs(y - before[index]!.y)).toBeLessThan(8);
+  }
 });
 
 test('a link flies to a room, and keys, wheel and floors steer @tablet', async ({ page }) => {

@@ -106,3 +106,18 @@ export async function pinch(
   }
   await touch.end();
 }
+
+/** Two fingers side by side that slide together. */
+export async function panWithTwo(
+  page: Page,
+  from: Target,
+  by: ScreenPoint,
+  steps = STEPS,
+): Promise<void> {
+  const { x, y } = await getCentre(from);
+  const fingersAt = (share: number) =>
+    [-30, 30].map((side) => ({ x: x + side + by.x * share, y: y + by.y * share }));
+  const touch = await startTouch(page, fingersAt(0));
+  for (let step = 1; step <= steps; step++) await touch.move(fingersAt(step / steps));
+  await touch.end();
+}

@@ -26,8 +26,9 @@ export function createCameraGestures(stage: Stage, hasInertia: boolean) {
       hadTwoFingers = true;
       movingUntil = Infinity;
     })
-    .onChange(({ changeX: x, changeY: y }) => {
+    .onChange(({ changeX: x, changeY: y, numberOfPointers }) => {
       movingUntil = Infinity;
+      hadTwoFingers ||= numberOfPointers > 1;
       stage.steer((rig) => (hadTwoFingers ? rig.pan({ x, y }) : rig.orbit({ x, y })));
     })
     .onEnd(({ velocityX }) => {
