@@ -1,4 +1,4 @@
-import type { AccessoryState, Metric, Range } from '../accessory/accessory.typings';
+import type { AccessoryInfo, AccessoryState, Metric, Range } from '../accessory/accessory.typings';
 
 export type ComfortLevel =
   'cold' | 'comfortable' | 'warm' | 'dry' | 'humid' | 'good' | 'moderate' | 'poor';
@@ -38,6 +38,11 @@ export function rateReading(metric: Metric, value: number, tempBand = BANDS.temp
 
 export function isAtEase(level: ComfortLevel): boolean {
   return level === 'comfortable' || level === 'good';
+}
+
+/** What an accessory's one reading is of. For a thermostat that is the temperature around it. */
+export function findMetric({ kind }: Pick<AccessoryInfo, 'kind'>): Metric | undefined {
+  return kind === 'thermostat' ? 'temp' : METRICS.find((metric) => metric === kind);
 }
 
 export function readMetric(state: AccessoryState, metric: Metric): number | undefined {

@@ -1,34 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Headline } from '../Headline';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 import { styles } from './ScreenHeader.styles';
 import type { ScreenHeaderProps } from './ScreenHeader.typings';
 
-export function ScreenHeader({ title, caption, action, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({ action, onBack, ...words }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const back = onBack && (
+    <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} style={styles.back} />
+  );
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
-      <View style={styles.words}>
-        <Text variant={onBack ? 'reading' : 'title'} role="heading" aria-level={1}>
-          {title}
-        </Text>
-        {!!caption && (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        )}
-      </View>
+    <Headline {...words} level={1} variant={onBack ? 'reading' : 'title'} leading={back}>
       {action}
-    </View>
+    </Headline>
   );
 }

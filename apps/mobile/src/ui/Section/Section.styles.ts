@@ -4,6 +4,4 @@ import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  words: { flex: 1, gap: SPACE.xxs },
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { clamp } from '@/domain/geometry/vector';
+
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { styles } from './Stepper.styles';
@@ -11,7 +13,7 @@ export function Stepper(props: StepperProps) {
   const { t } = useTranslation();
   const stepBy = (steps: number) => {
     const next = Number(((Math.round(value / step) + steps) * step).toFixed(3));
-    onChange(Math.min(max, Math.max(min, next)));
+    onChange(clamp(next, min, max));
   };
   return (
     <View role="group" aria-label={label} testID={props.testID} style={styles.stepper}>

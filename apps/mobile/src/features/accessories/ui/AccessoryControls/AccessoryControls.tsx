@@ -1,5 +1,5 @@
 import { hasLowBattery } from '@/domain/accessory/accessoryRules';
-import { METRICS } from '@/domain/comfort/comfortBands';
+import { findMetric } from '@/domain/comfort/comfortBands';
 import { SensorHistory } from '@/features/history';
 import type { LiveAccessory } from '@/hooks/live/liveAccessories';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,7 +20,7 @@ export function AccessoryControls({ accessory }: { accessory: LiveAccessory }) {
   const isLinked = useLink() === 'live';
   const roomKey = useHomeRooms().byAccessoryId.get(id)?.key;
   const band = useHomeSettingsStore(({ rooms }) => rooms[roomKey ?? '']?.band);
-  const metric = METRICS.find((candidate) => candidate === kind);
+  const metric = accessory.type === 'sensor' && findMetric(accessory);
   const isLow = hasLowBattery(state);
 
   return (

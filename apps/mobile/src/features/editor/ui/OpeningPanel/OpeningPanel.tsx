@@ -6,10 +6,9 @@ import type { Opening } from '@/domain/plan/plan.schema';
 import { getLinkRole } from '@/domain/plan/resolveLinks';
 import { useFormat } from '@/hooks/useFormat';
 import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { Toggle } from '@/ui/Toggle';
+import { ToggleRow } from '@/ui/ToggleRow';
 
 import { useEditor } from '../../lib/useEditor';
 import { useLinkChoices } from '../../lib/useLinkChoices';
@@ -52,15 +51,10 @@ export function OpeningPanel({ opening }: { opening: Opening }) {
         onChange={(kind) => update(kind === 'passage' ? { kind, links: null } : { kind })}
       />
       {canLink && (
-        <Row
-          title={t('editor.opening.beside')}
-          trailing={
-            <Toggle
-              label={t('editor.opening.beside')}
-              value={opening.links === null}
-              onChange={(isAutomatic) => update({ links: isAutomatic ? null : links })}
-            />
-          }
+        <ToggleRow
+          label={t('editor.opening.beside')}
+          value={opening.links === null}
+          onChange={(isAutomatic) => update({ links: isAutomatic ? null : links })}
         />
       )}
       {ROLES.map((role) => {

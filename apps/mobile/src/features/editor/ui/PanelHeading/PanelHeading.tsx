@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { removeSelected, select } from '@/domain/editor/editorState';
 import { useFormat } from '@/hooks/useFormat';
+import { Headline } from '@/ui/Headline';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
 
 import { useEditor } from '../../lib/useEditor';
-import { styles } from '../editor.styles';
 
 interface PanelHeadingProps {
   /** What is selected. */
@@ -26,17 +24,7 @@ export function PanelHeading({ title, caption, children }: PanelHeadingProps) {
       removeSelected(select(now, now.selection && { ...now.selection, corner: undefined })),
     );
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        {!!caption && (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        )}
-      </View>
+    <Headline title={title} caption={caption}>
       {children}
       <IconButton
         testID="editor-delete"
@@ -46,6 +34,6 @@ export function PanelHeading({ title, caption, children }: PanelHeadingProps) {
         label={t('common.delete')}
         onPress={remove}
       />
-    </View>
+    </Headline>
   );
 }

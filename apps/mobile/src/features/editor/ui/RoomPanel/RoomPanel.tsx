@@ -9,9 +9,8 @@ import { ROOM_HEIGHT_M } from '@/domain/plan/validateRoom';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { Toggle } from '@/ui/Toggle';
+import { ToggleRow } from '@/ui/ToggleRow';
 
 import { useEditor, useEditorState } from '../../lib/useEditor';
 import { Measure } from '../Measure';
@@ -77,15 +76,10 @@ export function RoomPanel({ room }: { room: Room }) {
         />
       )}
       {room.kind !== 'tray' && (
-        <Row
-          title={t('editor.room.outdoors')}
-          trailing={
-            <Toggle
-              label={t('editor.room.outdoors')}
-              value={room.kind === 'outdoor'}
-              onChange={(isOutdoors) => update({ kind: isOutdoors ? 'outdoor' : 'indoor' })}
-            />
-          }
+        <ToggleRow
+          label={t('editor.room.outdoors')}
+          value={room.kind === 'outdoor'}
+          onChange={(isOutdoors) => update({ kind: isOutdoors ? 'outdoor' : 'indoor' })}
         />
       )}
       {isNaming && (

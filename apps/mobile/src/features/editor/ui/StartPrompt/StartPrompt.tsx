@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
+import { Headline } from '@/ui/Headline';
 
 import { useAutoLayout } from '../../lib/useAutoLayout';
 import { useEditor, useEditorState } from '../../lib/useEditor';
@@ -17,12 +15,7 @@ export function StartPrompt() {
   const hint = state.tool === 'polygon' ? 'editor.hint.polygon' : 'editor.start.message';
   return (
     <>
-      <View>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {t('editor.start.title')}
-        </Text>
-        <Text tone="muted">{t(hint)}</Text>
-      </View>
+      <Headline title={t('editor.start.title')} caption={t(hint)} />
       <Button
         testID="plan-auto"
         variant="filled"

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/useServices';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
-import { Row } from '@/ui/Row';
-import { Toggle } from '@/ui/Toggle';
+import { ToggleRow } from '@/ui/ToggleRow';
 
 import type { SignInProblem } from '../../lib/signIn';
 import type { SignIn } from '../../lib/useSignIn';
@@ -35,17 +34,12 @@ export function HubForm({ signIn }: { signIn: SignIn }) {
       <Field {...bind('token')} secureTextEntry />
       <Field {...bind('remote')} inputMode="url" />
       {!hasKeychain && (
-        <Row
-          title={t('onboarding.hub.remember')}
+        <ToggleRow
+          testID="hub-remember"
+          label={t('onboarding.hub.remember')}
           caption={t('onboarding.hub.rememberHint')}
-          trailing={
-            <Toggle
-              testID="hub-remember"
-              label={t('onboarding.hub.remember')}
-              value={form.remember}
-              onChange={(remember) => edit({ remember })}
-            />
-          }
+          value={form.remember}
+          onChange={(remember) => edit({ remember })}
         />
       )}
       <Button

@@ -1,5 +1,7 @@
 import { colord } from 'colord';
 
+import { clamp } from '@/domain/geometry/vector';
+
 /** How the parts of one slot are drawn. Each number is from 0 to 1. */
 export interface Look {
   /** Any CSS colour. */
@@ -49,7 +51,7 @@ export class LookTable {
   set(slot: number, { color, opacity = 1, travel = 0, glow = 0, hatch = 0, stands = 0 }: Look) {
     const start = slot * SLOT_SIZE;
     const bytes = [...toRgb(color), opacity, travel, glow, hatch, stands].map((share) =>
-      Math.round(Math.min(1, Math.max(0, share)) * 255),
+      Math.round(clamp(share, 0, 1) * 255),
     );
     if (bytes.every((byte, index) => byte === this.goals[start + index])) return false;
     this.goals.set(bytes, start);

@@ -7,8 +7,7 @@ import { useBulkContext } from '@/hooks/useBulkContext';
 import { useFormat } from '@/hooks/useFormat';
 import { saveAccessorySettings } from '@/store/homeSettingsStore';
 import { SPACE, usePalette } from '@/theme';
-import { Row } from '@/ui/Row';
-import { Toggle } from '@/ui/Toggle';
+import { ToggleRow } from '@/ui/ToggleRow';
 
 export function AccessoryControlsOptions({ accessory }: { accessory: Accessory }) {
   const { t } = useFormat();
@@ -32,18 +31,13 @@ export function AccessoryControlsOptions({ accessory }: { accessory: Accessory }
       {options
         .filter(({ applies }) => applies)
         .map(({ name, isOn = false }) => (
-          <Row
+          <ToggleRow
             key={name}
-            title={t(`controls.options.${name}`)}
+            testID={`option-${name}`}
+            label={t(`controls.options.${name}`)}
             caption={t(`controls.options.${name}Hint`)}
-            trailing={
-              <Toggle
-                testID={`option-${name}`}
-                label={t(`controls.options.${name}`)}
-                value={isOn}
-                onChange={(value) => void saveAccessorySettings(accessory.id, { [name]: value })}
-              />
-            }
+            value={isOn}
+            onChange={(value) => void saveAccessorySettings(accessory.id, { [name]: value })}
           />
         ))}
     </View>
