@@ -3,15 +3,18 @@ const { existsSync } = require('node:fs');
 const { networkInterfaces } = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
+const { copyToWww } = require('./copyToWww');
 const { DIST_DIR, serveSite } = require('./serveSite');
 
 const USAGE = `Serves the Floorplan web app. It sends static files and nothing else.
 
 Usage: floorplan [--host <address>] [--port <number>]
+       floorplan --www <folder>
 
   --host  Where to listen. The default, 127.0.0.1, is this computer only;
           0.0.0.0 lets a tablet on your network open it.
-  --port  The default is 8080.`;
+  --port  The default is 8080.
+  --www   Copies the app into Home Assistant's www folder, for the hub to serve.`;
 
 const LISTEN_ERRORS = {
   EADDRINUSE: 'That port is in use. Choose another with --port.',
@@ -34,6 +37,7 @@ async function main() {
     options: {
       host: { type: 'string', default: '127.0.0.1' },
       port: { type: 'string', default: '8080' },
+      www: { type: 'string' },
       help: { type: 'boolean', short: 'h' },
     },
   });
@@ -47,6 +51,11 @@ async function main() {
   }
   if (!existsSync(path.join(DIST_DIR, 'index.html'))) {
     throw new Error('The web app is not built. Run "npm run build:web" first.');
+  }
+
+  if (values.www !== undefined) {
+    const page = copyToWww(values.www);
+    return console.log(`Copied. Floorplan is at your hub's address followed by ${page}`);
   }
 
   const { url } = await serveSite({ host, port: Number(port) });

@@ -17,8 +17,10 @@ test('an https page says why it cannot call an http hub @phone', async ({
   hub,
   siteUrl,
   allowErrors,
+  allowHosts,
 }) => {
   allowErrors(/Mixed Content/);
+  allowHosts('app.test', 'hub.test');
   await page.route(`${SECURE_SITE}/**`, async (route) => {
     const url = route.request().url().replace(SECURE_SITE, siteUrl);
     await route.fulfill({ response: await route.fetch({ url }) });

@@ -27,6 +27,7 @@ runMain(async () => {
     ...process.env,
     TEST_HUB: JSON.stringify({ url, token, userToken }),
     TEST_SITE: site?.url,
+    TEST_WWW: hub.www,
   };
   try {
     for (const command of commands) {

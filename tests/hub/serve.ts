@@ -16,6 +16,7 @@ Address:         ${hub.url}
 Token:           ${hub.token}
 Non-admin token: ${hub.userToken}
 Alarm code:      ${ALARM_CODE}
+www folder:      ${hub.www}
 `);
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await hub.stop();

@@ -26,7 +26,7 @@ export const CONTEXT_DEFAULTS = {
   colorScheme: 'light',
 } satisfies BrowserContextOptions;
 
-export function findChromium(): string {
+function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH;
   if (chosen && !existsSync(chosen)) throw new Error(`CHROMIUM_PATH names no file: ${chosen}`);
 

@@ -4,6 +4,7 @@ export * from './browser';
 export * from './fixtures';
 export * from './flows';
 export * from './gestures';
+export * from './network';
 export * from './pixels';
 export * from './seededHub';
 export * from './ribbon';

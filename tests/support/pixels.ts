@@ -19,11 +19,11 @@ function decode(png: Buffer): Rgb[] {
 }
 
 /** Every pixel that an element covers on screen, row by row. */
-export async function readPixels(locator: Locator): Promise<Rgb[]> {
+async function readPixels(locator: Locator): Promise<Rgb[]> {
   return decode(await locator.screenshot({ scale: 'css' }));
 }
 
-export function getMeanColour(pixels: Rgb[]): Rgb {
+function getMeanColour(pixels: Rgb[]): Rgb {
   const mean = (channel: keyof Rgb) =>
     pixels.reduce((sum, pixel) => sum + pixel[channel], 0) / pixels.length;
   return { r: mean('r'), g: mean('g'), b: mean('b') };

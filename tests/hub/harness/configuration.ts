@@ -76,6 +76,8 @@ export function writeConfiguration(folder: string, port: number, options: HubOpt
     write(`.storage/${key}`, JSON.stringify({ key, version, minor_version: minor, data }));
 
   mkdirSync(path.join(folder, '.storage'));
+  // The hub serves this folder only if it is there at boot.
+  mkdirSync(path.join(folder, 'www'));
   write('configuration.yaml', describeHub(options.settings));
   write('automations.yaml', '[]');
   write('scenes.yaml', '[]');

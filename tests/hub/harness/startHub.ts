@@ -19,6 +19,8 @@ import { FLOORS } from './testHome';
 import { waitFor } from './waitFor';
 
 export interface RunningHub extends Hub {
+  /** The folder that it serves as /local. */
+  www: string;
   /** Rejects if the hub has died, or has left the loopback now or after a restart. */
   verify(): Promise<void>;
   /** Ends the hub and deletes its data. */
@@ -64,6 +66,7 @@ export async function bootHub(options: HubOptions): Promise<RunningHub> {
     await hub.waitUntilRunning();
     return {
       ...hub,
+      www: path.join(folder, 'www'),
       stop,
       async verify() {
         if (restartFault) throw restartFault;

@@ -43,7 +43,7 @@ interface PromptState {
   controlsId: string | null;
 }
 
-export const UNDO_MS = 10_000;
+const UNDO_MS = 10_000;
 const TOAST_MS = 4_000;
 
 export const usePromptStore = create<PromptState>(() => ({

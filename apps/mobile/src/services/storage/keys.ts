@@ -21,7 +21,7 @@ export function getDayName(name: string, day: number): string {
 }
 
 /** The day that a key holds history for, counted from 1970. Null for any other key. */
-export function getKeyDay(key: string): number | null {
+function getKeyDay(key: string): number | null {
   const day = DAY_KEY.exec(key)?.[1];
   return day === undefined ? null : Number(day);
 }
