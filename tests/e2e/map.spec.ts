@@ -127,6 +127,14 @@ test('a pan or a pinch that starts on a lamp moves the map and sends nothing', a
   await expect(lamp).not.toBeChecked();
 });
 
+test('a tap straight after a flick is not lost @phone', async ({ page }) => {
+  await openDemo(page, { at: '13:00' });
+  const lamp = getMarker(page, 'living-ceiling');
+  await pan(page, lamp, { x: 60, y: 0 }, 3);
+  await tap(page, lamp);
+  await expect(lamp).not.toBeChecked();
+});
+
 test('the wheel zooms about the pointer, and the keyboard switches a lamp @tablet', async ({
   page,
 }) => {

@@ -1,8 +1,9 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { DragSurface } from '../DragSurface';
 import { useSize, type Size } from '../Size';
 import { toPlan } from './camera';
 import { getZoomHint } from './layerHints';
@@ -66,19 +67,21 @@ function MeasuredViewport(props: ViewportProps & { size: Size }) {
   }
 
   return (
-    <GestureDetector gesture={gesture ? Gesture.Simultaneous(moves, gesture) : moves}>
-      <View ref={surface} collapsable={false} style={StyleSheet.absoluteFill}>
-        <Pressable accessible={false} tabIndex={-1} onPress={handlePress} style={styles.viewport}>
-          <Animated.View style={[styles.layer, sizeAt(BASE_SCALE), moving]}>
-            {/* React undoes the scale in the very commit that lays out for it, so nothing jumps. */}
-            <View
-              style={[styles.layer, sizeAt(scale), { transform: [{ scale: BASE_SCALE / scale }] }]}
-            >
-              {children(frame)}
-            </View>
-          </Animated.View>
-        </Pressable>
-      </View>
-    </GestureDetector>
+    <DragSurface
+      ref={surface}
+      gesture={gesture ? Gesture.Simultaneous(moves, gesture) : moves}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={handlePress} style={styles.viewport}>
+        <Animated.View style={[styles.layer, sizeAt(BASE_SCALE), moving]}>
+          {/* React undoes the scale in the very commit that lays out for it, so nothing jumps. */}
+          <View
+            style={[styles.layer, sizeAt(scale), { transform: [{ scale: BASE_SCALE / scale }] }]}
+          >
+            {children(frame)}
+          </View>
+        </Animated.View>
+      </Pressable>
+    </DragSurface>
   );
 }

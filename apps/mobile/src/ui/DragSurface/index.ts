@@ -1,0 +1,2 @@
+export { DragSurface } from './DragSurface';
+export { DRAG_SLOP, useDragGuard } from './useDragGuard';
