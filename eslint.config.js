@@ -71,6 +71,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['bin/routeInHash.js'], languageOptions: { globals: globals.browser } },
   {
     files: [
       'apps/mobile/app/**',

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT_DIR } from '../../scripts/lib/paths';
-import { expect, watchOrigins } from '../support';
+import { expect, layOutFirstHome, watchOrigins } from '../support';
 import { test } from './fixtures';
 
 const WWW = process.env.TEST_WWW ?? '';
@@ -29,9 +29,7 @@ test('the hub serves the app, which survives a reload and needs no CORS setting 
   await page.getByTestId('hub-address').fill(hub.url);
   await page.getByTestId('hub-token').fill(hub.token);
   await page.getByTestId('hub-connect').click();
-  await page.getByTestId('home-choice').click();
-  await page.getByTestId('plan-auto').click();
-  await page.getByTestId('map').waitFor();
+  await layOutFirstHome(page);
 
   await page.getByTestId('nav-routines').click();
   await page.getByTestId('scenes-add').click();
@@ -51,7 +49,10 @@ test('the hub serves the app, which survives a reload and needs no CORS setting 
   await page.getByTestId('save-room-scene').click();
   await page.getByTestId('room-scene-name').fill('From www');
   await page.getByTestId('room-scene-save').click();
-  await page.getByTestId('room-details').getByRole('button', { name: /From www/ }).waitFor();
+  await page
+    .getByTestId('room-details')
+    .getByRole('button', { name: /From www/ })
+    .waitFor();
   const { attributes } = await hub.getState('scene.from_www');
   await hub.rest('DELETE', `config/scene/config/${String(attributes.id)}`);
 

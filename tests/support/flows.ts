@@ -49,12 +49,21 @@ export async function submitHubLogin(page: Page, hub: HubLogin): Promise<void> {
   await page.getByTestId('hub-connect').click();
 }
 
+/** From the choice of homes to the first one's map. */
+export async function layOutFirstHome(page: Page): Promise<void> {
+  await page.getByTestId('home-choice').first().click();
+  await page.getByTestId('plan-auto').click();
+  // A hub with no rooms has nowhere to place devices, and goes straight to the map.
+  const done = page.getByTestId('placement-done');
+  await done.or(page.getByTestId('map')).filter({ visible: true }).first().waitFor();
+  if (await done.isVisible()) await done.click();
+  await page.getByTestId('map').waitFor();
+}
+
 /** From a fresh install to the map of a hub's home, laid out automatically. */
 export async function connectHub(page: Page, hub: HubLogin): Promise<void> {
   await submitHubLogin(page, hub);
-  await page.getByTestId('home-choice').first().click();
-  await page.getByTestId('plan-auto').click();
-  await page.getByTestId('map').waitFor();
+  await layOutFirstHome(page);
 }
 
 export function getMarker(page: Page, accessoryId: string): Locator {

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { getCentre, type Target } from './gestures';
 
@@ -16,11 +16,6 @@ function decode(png: Buffer): Rgb[] {
     g: data.readUInt8(pixel * 4 + 1),
     b: data.readUInt8(pixel * 4 + 2),
   }));
-}
-
-/** Every pixel that an element covers on screen, row by row. */
-async function readPixels(locator: Locator): Promise<Rgb[]> {
-  return decode(await locator.screenshot({ scale: 'css' }));
 }
 
 function getMeanColour(pixels: Rgb[]): Rgb {
