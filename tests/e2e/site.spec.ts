@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import type { Page } from "@playwright/test";
+import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { APP_DIR } from '../../scripts/lib/paths';
 import { connectHub, expect, openDemo, test, watchOrigins } from '../support';

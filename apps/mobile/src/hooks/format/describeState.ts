@@ -1,6 +1,6 @@
 import type { AccessoryState, StateChange } from '@/domain/accessory/accessory.typings';
 import { guardsHome } from '@/domain/accessory/accessoryRules';
-import { METRICS, readMetric } from '@/domain/comfort/comfortBands';
+import { findMetric, readMetric } from '@/domain/comfort/comfortBands';
 
 import type { LiveAccessory } from '../live/liveAccessories';
 import type { Format } from './createFormat';
@@ -41,7 +41,7 @@ function describeKnown({ type, kind, state }: Describable, format: Format): stri
     return t(`state.${kind}.${state.detected ? 'detected' : 'clear'}`);
   }
   if (kind === 'battery') return describeBattery(state, format);
-  const metric = METRICS.find((candidate) => candidate === kind);
+  const metric = findMetric({ kind });
   const value = metric && readMetric(state, metric);
   return metric && value !== undefined ? format.reading(metric, value) : undefined;
 }
