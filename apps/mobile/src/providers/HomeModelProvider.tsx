@@ -15,14 +15,14 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { usePlatformQuery } from '@/hooks/usePlatformQuery';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
-import { useHomeStore } from '@/store/homeStore';
+import { useHomeInfoStore } from '@/store/homeStore';
 
 import { readDirectory } from './readDirectory';
 
 function useKnownHome(): Home {
   const { homeId } = useSession();
   const { timeZone } = useServices().locale;
-  const { home, ownLocation } = useHomeStore();
+  const { home, ownLocation } = useHomeInfoStore();
   return useMemo(
     () => ({
       id: homeId,

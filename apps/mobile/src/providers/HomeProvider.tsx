@@ -5,7 +5,7 @@ import { DEMO_HOME_ID } from '@/domain/platform/demo.typings';
 import { SessionContext, type Session } from '@/hooks/session';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
-import { useConnectionStore } from '@/store/connectionStore';
+import { useHubsStore } from '@/store/connectionStore';
 import { clearPrompts } from '@/store/promptStore';
 
 import { HomeModelProvider } from './HomeModelProvider';
@@ -27,7 +27,7 @@ interface HomeProviderProps {
 export function HomeProvider({ fallback, children }: HomeProviderProps) {
   const services = useServices();
   const queryClient = useQueryClient();
-  const selected = useConnectionStore((state) => state.selected);
+  const selected = useHubsStore((state) => state.selected);
   const language = useLanguage();
   // Only the demo home's names depend on the language.
   const homeLanguage = selected?.homeId === DEMO_HOME_ID ? language : 'en';

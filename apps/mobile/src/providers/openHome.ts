@@ -5,7 +5,7 @@ import { readHubToken } from '@/hooks/hubToken';
 import { newId } from '@/hooks/newId';
 import type { Services } from '@/hooks/services';
 import { openSession, type Session } from '@/hooks/session';
-import { useConnectionStore } from '@/store/connectionStore';
+import { useHubsStore } from '@/store/connectionStore';
 import { useDemoStore } from '@/store/demoStore';
 import { loadHomeStores } from '@/store/loadStores';
 
@@ -14,7 +14,7 @@ async function openDemo({ locale }: Services, language: Language): Promise<Sessi
   const demo = createDemoPlatform({
     language,
     timeZone: locale.timeZone,
-    faults: useConnectionStore.getState().demoFaults,
+    faults: useHubsStore.getState().demoFaults,
     storage: {
       read: async () => useDemoStore.getState().routines,
       write: (routines) => void useDemoStore.save({ routines }),
@@ -24,7 +24,7 @@ async function openDemo({ locale }: Services, language: Language): Promise<Sessi
 }
 
 async function openHub({ secrets, createHub }: Services, homeId: string) {
-  const hub = useConnectionStore.getState().hubs.find((known) => known.homeId === homeId);
+  const hub = useHubsStore.getState().hubs.find((known) => known.homeId === homeId);
   const token = hub && (await readHubToken(secrets, hub));
   if (!hub || !token) return null;
   const firstPlan = createEmptyPlan(homeId, newId, Date.now());

@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
 import type { PlatformRooms } from '@/domain/home/home.typings';
 import type { Session } from '@/hooks/session';
-import { useHomeStore } from '@/store/homeStore';
+import { useHomeInfoStore } from '@/store/homeStore';
 
 /** Hands the states to the live mirror, and returns the rest. */
 export async function readDirectory({
@@ -16,9 +16,9 @@ export async function readDirectory({
   const accessories = await platform.listAccessories(homeId);
   live.replaceAll(accessories);
 
-  const known = useHomeStore.getState().home;
+  const known = useHomeInfoStore.getState().home;
   const home = replaceEqualDeep(known, homes.find(({ id }) => id === homeId) ?? known);
-  if (home !== known) void useHomeStore.save({ home });
+  if (home !== known) void useHomeInfoStore.save({ home });
 
   return {
     ...rooms,

@@ -18,7 +18,7 @@ const hubSchema = v.object({
 export type KnownHub = v.InferOutput<typeof hubSchema>;
 
 /** Holds no secret: tokens are in the keychain. */
-export const useConnectionStore = createStoredStore({
+export const useHubsStore = createStoredStore({
   scope: 'app',
   name: 'connection',
   version: 1,
@@ -40,7 +40,7 @@ export const useConnectionStore = createStoredStore({
 
 /** Selecting the open home again reconnects it. Null returns to the first screen. */
 export function selectHome(homeId: string | null): Promise<boolean> {
-  return useConnectionStore.save({
+  return useHubsStore.save({
     selected: homeId === null ? null : { homeId, selectedAt: Date.now() },
   });
 }

@@ -4,7 +4,7 @@ import { createStoredStore } from './createStoredStore';
 
 const coordinatesSchema = v.nullable(v.object({ latitude: v.number(), longitude: v.number() }));
 
-export const useHomeStore = createStoredStore({
+export const useHomeInfoStore = createStoredStore({
   scope: 'home',
   name: 'home',
   version: 1,

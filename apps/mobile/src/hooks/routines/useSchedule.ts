@@ -10,7 +10,7 @@ import {
   type Place,
   type Timetable,
 } from '@/domain/schedule';
-import { useHomeStore } from '@/store/homeStore';
+import { useHomeInfoStore } from '@/store/homeStore';
 import { useSkipStore } from '@/store/routineStores';
 
 import { useDirectory, useHome } from '../useHome';
@@ -72,7 +72,7 @@ const getSchedule = rememberLast(
 /** Automations follow the platform's own sun, wherever the user has set the app's. */
 export function useSchedulePlace(): Place {
   const { timeZone, location } = useHome();
-  return getPlace(timeZone, useHomeStore(({ home }) => home?.location) ?? location);
+  return getPlace(timeZone, useHomeInfoStore(({ home }) => home?.location) ?? location);
 }
 
 export function useAutomationListing() {

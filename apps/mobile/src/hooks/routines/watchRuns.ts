@@ -3,7 +3,7 @@ import { getRibbonSpan } from '@/domain/schedule/ribbonEvents';
 import { mergeRuns } from '@/domain/schedule/runLog';
 import { DAY, MINUTE } from '@/domain/time';
 import { getDayNumber, KEPT_DAYS } from '@/store/createDayStore';
-import { useHomeStore } from '@/store/homeStore';
+import { useHomeInfoStore } from '@/store/homeStore';
 import { useRunLogStore } from '@/store/routineStores';
 
 /** A run's outcome is known only once it ends, so the latest are read again. */
@@ -19,7 +19,7 @@ async function takeInRuns(platform: HomePlatform, homeId: string, timeZone: stri
     from: Math.max(since, now - KEPT_DAYS * DAY),
     to: now + MINUTE,
   });
-  if (useHomeStore.getState().home?.id !== homeId) return;
+  if (useHomeInfoStore.getState().home?.id !== homeId) return;
 
   for (const day of new Set(runs.map(({ at }) => getDayNumber(at)))) {
     const found = runs.filter(({ at }) => getDayNumber(at) === day);

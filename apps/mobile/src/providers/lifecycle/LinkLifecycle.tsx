@@ -5,14 +5,14 @@ import { AppState } from 'react-native';
 import { tickMinute } from '@/hooks/minuteClock';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
-import { useConnectionStore } from '@/store/connectionStore';
+import { useHubsStore } from '@/store/connectionStore';
 
 /** Keeps what was read from the platform true: on its word, after a lost link, and on waking. */
 export function LinkLifecycle() {
   const { id, platform, demo } = useSession();
   const { network } = useServices();
   const queryClient = useQueryClient();
-  const demoFaults = useConnectionStore((state) => state.demoFaults);
+  const demoFaults = useHubsStore((state) => state.demoFaults);
 
   useEffect(
     () =>

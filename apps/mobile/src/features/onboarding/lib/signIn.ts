@@ -5,7 +5,7 @@ import { getFailure } from '@/domain/platform/platformError';
 import { writeHubToken } from '@/hooks/hubToken';
 import { newId } from '@/hooks/newId';
 import type { Services } from '@/hooks/services';
-import { selectHome, useConnectionStore, type KnownHub } from '@/store/connectionStore';
+import { selectHome, useHubsStore, type KnownHub } from '@/store/connectionStore';
 import { ask } from '@/store/promptStore';
 
 export interface SignInForm {
@@ -90,7 +90,7 @@ export async function requestAccess(
   const address = { localUrl: local.url, remoteUrl: remote?.url ?? null };
   if (!isWanted() || !(await mayTravelInClear([address.localUrl, address.remoteUrl]))) return null;
 
-  const known = useConnectionStore.getState().hubs.find((hub) => hub.localUrl === local.url);
+  const known = useHubsStore.getState().hubs.find((hub) => hub.localUrl === local.url);
   const hub = { ...address, homeId: homeId ?? known?.homeId ?? newId() };
   const platform = services.createHub({ ...hub, token: form.token });
   try {
@@ -116,7 +116,7 @@ export async function enterHome(
   } catch {
     return { field: 'token', cause: 'notStored' };
   }
-  void useConnectionStore.save(({ hubs }) => ({
+  void useHubsStore.save(({ hubs }) => ({
     hubs: [...hubs.filter(({ homeId }) => homeId !== hub.homeId), hub],
   }));
   void selectHome(hub.homeId);

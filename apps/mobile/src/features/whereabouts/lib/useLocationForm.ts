@@ -5,7 +5,7 @@ import { parseDecimal } from '@/domain/text/parseDecimal';
 import { useFormat } from '@/hooks/useFormat';
 import { useHome } from '@/hooks/useHome';
 import { useServices } from '@/hooks/useServices';
-import { useHomeStore } from '@/store/homeStore';
+import { useHomeInfoStore } from '@/store/homeStore';
 import { showToast } from '@/store/promptStore';
 
 type Axis = keyof Coordinates;
@@ -32,7 +32,8 @@ export function useLocationForm() {
     setTyped({});
     setIsChecked(false);
     setSearch(null);
-    if (await useHomeStore.save({ ownLocation })) showToast({ text: t('ribbon.location.saved') });
+    if (await useHomeInfoStore.save({ ownLocation }))
+      showToast({ text: t('ribbon.location.saved') });
   }
 
   return {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useLink } from '@/hooks/useSession';
-import { selectHome, useConnectionStore } from '@/store/connectionStore';
+import { selectHome, useHubsStore } from '@/store/connectionStore';
 
 import { useSelectedHub } from '../../lib/useSelectedHub';
 import { PermissionCard } from '../PermissionCard';
@@ -10,7 +10,7 @@ import { SignInFlow } from '../SignInFlow';
 const leave = () => void selectHome(null);
 
 const allowDemo = () =>
-  void useConnectionStore.save(({ demoFaults }) => ({
+  void useHubsStore.save(({ demoFaults }) => ({
     demoFaults: { ...demoFaults, denied: false },
   }));
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DEMO_HOME_ID } from '@/domain/platform/demo.typings';
-import { selectHome, useConnectionStore } from '@/store/connectionStore';
+import { selectHome, useHubsStore } from '@/store/connectionStore';
 import { useLayout } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -17,7 +17,7 @@ import { styles } from './Welcome.styles';
 /** The first screen. It asks straight for the token of a selected hub that has none. */
 export function Welcome() {
   const { t } = useTranslation();
-  const hubs = useConnectionStore((state) => state.hubs);
+  const hubs = useHubsStore((state) => state.hubs);
   const tokenless = useSelectedHub();
   const [isSigningIn, setIsSigningIn] = useState(false);
   const { hasSidePanel: isWide } = useLayout();

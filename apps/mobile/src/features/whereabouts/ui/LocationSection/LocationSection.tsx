@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
-import { useHomeStore } from '@/store/homeStore';
+import { useHomeInfoStore } from '@/store/homeStore';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Field } from '@/ui/Field';
@@ -15,8 +15,8 @@ import { styles } from './LocationSection.styles';
 export function LocationSection() {
   const { t } = useFormat();
   const { search, isEdited, getField, save, locate, reset } = useLocationForm();
-  const isOwn = useHomeStore(({ ownLocation }) => ownLocation !== null);
-  const platformHasOne = useHomeStore(({ home }) => !!home?.location);
+  const isOwn = useHomeInfoStore(({ ownLocation }) => ownLocation !== null);
+  const platformHasOne = useHomeInfoStore(({ home }) => !!home?.location);
   const fallback = platformHasOne ? 'platform' : 'none';
 
   return (
