@@ -11,7 +11,6 @@ const ANDROID_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
   'INTERNET',
   'READ_CALENDAR',
-  'VIBRATE',
   // expo-calendar refuses to read without it.
   'WRITE_CALENDAR',
 ];
