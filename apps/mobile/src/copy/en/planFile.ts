@@ -26,6 +26,7 @@ export const planFile = {
   canUndo: 'You can undo this.',
   note: {
     tidied: 'Outline tidied: {{names}}',
+    filled: 'Holes filled with floor, where no other room lies in them: {{names}}',
     named: 'Given a name: {{names}}',
     shortened: 'Name cut to 40 characters: {{names}}',
     tooFewPoints: 'Left out, with fewer than 3 points: {{names}}',

@@ -28,6 +28,7 @@ export const planFile: typeof english = {
   canUndo: 'Puoi annullare.',
   note: {
     tidied: 'Contorno sistemato: {{names}}',
+    filled: 'Vuoti riempiti di pavimento, dove non c’è un’altra stanza: {{names}}',
     named: 'Nome assegnato: {{names}}',
     shortened: 'Nome ridotto a 40 caratteri: {{names}}',
     tooFewPoints: 'Escluse, con meno di 3 punti: {{names}}',

@@ -20,12 +20,17 @@ const name = v.pipe(v.nullish(v.union([v.string(), v.number()]), ''), v.transfor
 
 const point = v.object({ x: number, y: number });
 
+/** A room has one outline, so inner rings are only counted, to say that they were filled. */
+const holes = v.fallback(v.array(v.unknown()), []);
+
+const room = v.object({ name, floorLevel: level, levelName: name, polygon: v.array(point), holes });
+
 const openings = v.nullish(v.array(v.object({ floorLevel: level, a: point, b: point })), []);
 
 /** The plain file that anyone can write. Other keys are passed over. */
 export const outlineSchema = v.object({
   units: v.nullish(v.string(), 'm'),
-  rooms: v.array(v.object({ name, floorLevel: level, levelName: name, polygon: v.array(point) })),
+  rooms: v.array(room),
   doors: openings,
   windows: openings,
 });

@@ -26,9 +26,10 @@ export interface Refusal {
   subject?: string;
 }
 
-/** `tidied`, `named` and `shortened` rooms were kept. Everything else was left out. */
+/** `tidied`, `filled`, `named` and `shortened` rooms were kept. Everything else was left out. */
 export type ImportNoteCode =
   | 'tidied'
+  | 'filled'
   | 'named'
   | 'shortened'
   | 'tooFewPoints'

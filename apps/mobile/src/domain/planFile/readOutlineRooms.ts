@@ -19,6 +19,7 @@ interface Candidate {
   /** As the file has it; empty if it has none. */
   givenName: string;
   tidied: boolean;
+  hadHoles: boolean;
   area: number;
 }
 
@@ -77,7 +78,8 @@ export function readOutlineRooms(entries: Outline['rooms'], context: ImportConte
       heightM: DEFAULT_ROOM_HEIGHT_M,
       kind: guessRoomUse(givenName) === 'outdoor' ? 'outdoor' : 'indoor',
     };
-    return { room, givenName, tidied: outline.tidied, area: polygonArea(room.polygon) };
+    const hadHoles = entry.holes.length > 0;
+    return { room, givenName, hadHoles, tidied: outline.tidied, area: polygonArea(room.polygon) };
   });
 
   const floors = groupBy(candidates, ({ room }) => room.floorLevel);
@@ -86,11 +88,12 @@ export function readOutlineRooms(entries: Outline['rooms'], context: ImportConte
   linkByName(kept, context);
 
   for (const { room } of covered) notes.push({ code: 'covered', name: room.name });
-  for (const { room, givenName, tidied } of kept) {
+  for (const { room, givenName, tidied, hadHoles } of kept) {
     const problem = findNameProblem(givenName);
     if (problem)
       notes.push({ code: problem === 'nameEmpty' ? 'named' : 'shortened', name: room.name });
     if (tidied) notes.push({ code: 'tidied', name: room.name });
+    if (hadHoles) notes.push({ code: 'filled', name: room.name });
   }
   return { rooms: kept.map(({ room }) => room), notes };
 }

@@ -40,6 +40,18 @@ describe('an outline file', () => {
     expect(plan.rooms[0]!.polygon).toEqual(square);
   });
 
+  it('says which rooms had their holes filled', () => {
+    const { plan, notes } = read({
+      rooms: [
+        { ...room('Gallery'), holes: [rectangle(1, 1, 2, 2)] },
+        { ...room('Hall', rectangle(4, 0, 2, 4)), holes: [] },
+        { ...room('Study', rectangle(6, 0, 2, 4)), holes: null },
+      ],
+    });
+    expect(plan.rooms[0]!.polygon).toEqual(square);
+    expect(notes).toEqual([{ code: 'filled', name: 'Gallery' }]);
+  });
+
   it('tidies what is harmless and lists what it left out', () => {
     const { plan, notes } = read({
       rooms: [
