@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { floorplanSchema } from '@/domain/plan/plan.schema';
+import { floorplanSchema, pointSchema } from '@/domain/plan/plan.schema';
 import { homeSettingsSchema } from '@/domain/rooms/homeSettings';
 
 import { createStoredStore } from './createStoredStore';
@@ -14,6 +14,8 @@ export const useDraftStore = createStoredStore({
     draft: v.nullable(
       v.object({ plan: floorplanSchema, settings: v.nullable(homeSettingsSchema) }),
     ),
+    /** The corners tapped so far of a room that is not closed yet. */
+    sketch: v.optional(v.object({ level: v.number(), points: v.array(pointSchema) })),
   }),
   defaults: { draft: null },
 });

@@ -7,6 +7,7 @@ export const placement = {
   previous: 'Previous room',
   next: 'Next room',
   hint: 'Drag a device here, or tap it and then its place.',
+  hintComplete: 'All placed. Drag one to move it, or tap Done.',
   hintChosen: 'Tap where {{name}} is.',
   skip: 'Skip',
   skipNamed: 'Skip {{name}}',

@@ -9,6 +9,7 @@ export const placement: typeof english = {
   previous: 'Stanza precedente',
   next: 'Stanza successiva',
   hint: 'Trascina qui un dispositivo, o toccalo e poi tocca il suo posto.',
+  hintComplete: 'Tutti posizionati. Trascinane uno o tocca Fatto.',
   hintChosen: 'Tocca dove si trova {{name}}.',
   skip: 'Salta',
   skipNamed: 'Salta {{name}}',

@@ -35,6 +35,13 @@ export interface Draft {
   settings: HomeSettings | null;
 }
 
+export interface OpenSketch {
+  /** The floor that it is drawn on. */
+  level: number;
+  /** The corners so far. */
+  points: Point[];
+}
+
 export interface EditorState {
   /** One step for each gesture or button. */
   history: History<Draft>;

@@ -1,7 +1,7 @@
 import { getMainLevel } from '../plan/placing/trays';
 import type { Floorplan, Point, Room } from '../plan/plan.schema';
 import { findOutlineProblem } from '../plan/validateRoom';
-import type { Draft, EditorState, Selection, Tool } from './editor.typings';
+import type { Draft, EditorState, OpenSketch, Selection, Tool } from './editor.typings';
 import { record, redo, startHistory, undo, type History } from './history';
 import { findItem, removeItem } from './partEdits';
 import { addRoom, gatherDevices, removeRoom, reshapeRoom } from './roomEdits';
@@ -53,6 +53,16 @@ export const chooseFloor = (state: EditorState, level: number): EditorState => (
   level,
   selection: null,
 });
+
+/** The part of a polygon that is worth keeping, if one is being tapped out. */
+export const getOpenSketch = ({ tool, level, sketch }: EditorState): OpenSketch | undefined =>
+  tool === 'polygon' && sketch.length > 1 ? { level, points: sketch } : undefined;
+
+/** Carries on with a polygon from an earlier visit, unless its floor is gone. */
+export function resumeSketch(state: EditorState, { level, points }: OpenSketch): EditorState {
+  const hasFloor = getPlan(state).floors.some((floor) => floor.level === level);
+  return hasFloor ? { ...state, tool: 'polygon', level, sketch: points } : state;
+}
 
 export const select = (state: EditorState, selection: Selection | null): EditorState => ({
   ...chooseTool(state, 'select'),

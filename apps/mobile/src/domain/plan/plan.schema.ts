@@ -17,7 +17,7 @@ const finite = v.pipe(v.number(), v.finite());
 const level = v.pipe(v.number(), v.integer());
 
 /** Metres, with y growing downwards. */
-const pointSchema = v.object({ x: finite, y: finite });
+export const pointSchema = v.object({ x: finite, y: finite });
 
 const floorSchema = v.object({
   /** 0 is the ground floor. */

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { mergeBounds, padBounds } from '@/domain/geometry/bounds';
 
 import { Viewport } from '../Viewport';
 import { PlanCanvasDrawing } from './-Drawing';
+import { styles } from './PlanCanvas.styles';
 import type { PlanCanvasProps } from './PlanCanvas.typings';
 import { getReach } from './reach';
 import { useCanvasDrag } from './useCanvasDrag';
@@ -24,21 +26,26 @@ export function PlanCanvas(props: PlanCanvasProps) {
   const extent = useMemo(() => ({ x, y, width, height }), [x, y, width, height]);
 
   return (
-    <Viewport
-      ref={viewport}
-      testID={props.testID}
-      extent={extent}
-      focus={focus}
-      insetTop={insetTop}
-      gesture={gesture}
-      onTap={(point) => onTap({ point, reach: viewport.current ? getReach(viewport.current) : 0 })}
-    >
-      {(frame) => (
-        <>
-          <PlanCanvasDrawing {...{ frame, floor, below, gridSize, fills }} />
-          {children(frame)}
-        </>
-      )}
-    </Viewport>
+    <>
+      <Viewport
+        ref={viewport}
+        testID={props.testID}
+        extent={extent}
+        focus={focus}
+        insetTop={insetTop}
+        gesture={gesture}
+        onTap={(point) =>
+          onTap({ point, reach: viewport.current ? getReach(viewport.current) : 0 })
+        }
+      >
+        {(frame) => (
+          <>
+            <PlanCanvasDrawing {...{ frame, floor, below, gridSize, fills }} />
+            {children(frame)}
+          </>
+        )}
+      </Viewport>
+      <View style={styles.overlay}>{props.overlay}</View>
+    </>
   );
 }

@@ -39,6 +39,8 @@ export interface PlanCanvasProps {
   onDragStart(aim: Aim): CanvasDrag | null;
   /** Drawn over the plan. */
   children(frame: Frame): ReactNode;
+  /** Controls and hints along the top, which stay put while the plan moves. */
+  overlay: ReactNode;
   /** For end-to-end tests. */
   testID?: string;
 }

@@ -3,10 +3,9 @@ import { Gesture } from 'react-native-gesture-handler';
 
 import type { Point } from '@/domain/plan/plan.schema';
 
+import { DRAG_SLOP } from '../DragSurface';
 import type { CanvasDrag, PlanCanvasProps } from './PlanCanvas.typings';
 import { getReach } from './reach';
-
-const DRAG_SLOP = 8;
 
 type Inputs = Pick<PlanCanvasProps, 'viewport' | 'onDragStart'>;
 

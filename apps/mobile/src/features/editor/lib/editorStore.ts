@@ -2,7 +2,13 @@ import { createContext } from 'react';
 import { createStore } from 'zustand';
 
 import type { Draft, DragPreview, EditorState } from '@/domain/editor/editor.typings';
-import { commit, getPlan, openEditor } from '@/domain/editor/editorState';
+import {
+  commit,
+  getOpenSketch,
+  getPlan,
+  openEditor,
+  resumeSketch,
+} from '@/domain/editor/editorState';
 import { record, startHistory } from '@/domain/editor/history';
 import type { Floorplan } from '@/domain/plan/plan.schema';
 import { useDraftStore } from '@/store/draftStore';
@@ -14,18 +20,22 @@ export const EditorContext = createContext<Editor | null>(null);
 
 /** A draft from an earlier visit comes back as one step after the saved plan. */
 export function createEditor(saved: Floorplan) {
-  const { draft } = useDraftStore.getState();
+  const { draft, sketch } = useDraftStore.getState();
   const start = startHistory<Draft>({ plan: saved, settings: null });
   const history = draft ? record(start, draft) : start;
-  const state = createStore(() => openEditor(history, useMapStore.getState().floorLevel));
+  const opened = openEditor(history, useMapStore.getState().floorLevel);
+  const state = createStore(() => (sketch ? resumeSketch(opened, sketch) : opened));
   let isClosed = false;
 
   function act(step: (now: EditorState) => EditorState) {
-    const before = state.getState().history;
+    const before = state.getState();
     state.setState(step, true);
-    const { past, present } = state.getState().history;
-    if (present !== before.present)
-      void useDraftStore.save({ draft: past.length > 0 ? present : null });
+    const now = state.getState();
+    const { past, present } = now.history;
+    const open = getOpenSketch(now);
+    if (present === before.history.present && open?.points === getOpenSketch(before)?.points)
+      return;
+    void useDraftStore.save({ draft: past.length > 0 ? present : null, sketch: open });
   }
 
   return {
@@ -43,7 +53,7 @@ export function createEditor(saved: Floorplan) {
     /** The work was saved or given up. */
     close() {
       isClosed = true;
-      return useDraftStore.save({ draft: null });
+      return useDraftStore.save({ draft: null, sketch: undefined });
     },
   };
 }

@@ -26,7 +26,9 @@ export function useAutoLayout(onSaved: () => void) {
     }
     if (!(await storePlan(plan))) return;
     onSaved();
-    router.dismissTo('/');
+    // Trays alone leave nowhere to move a device to.
+    if (rooms.length > 0 && accessories.length > 0) router.replace('/placement');
+    else router.dismissTo('/');
   });
   const isDue = isBusy && status !== 'loading';
   useEffect(() => {

@@ -70,6 +70,8 @@ export function usePlacementFlow() {
     listed: [...step.accessories].sort((p, q) => rank(p) - rank(q)),
     total: counted.length,
     left: counted.filter(isLeft).length,
+    /** No device of the whole home waits for a place. */
+    isComplete: unplaced.every(({ traits }) => traits.auxiliary),
     getStatus,
     chosen,
     choose: (item: AccessoryInfo) => setChosen(item.id === chosen?.id ? null : item),

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme';
 
-export const DOT_SIZE = 36;
+const DOT_SIZE = 36;
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -25,15 +25,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   floating: { position: 'absolute', margin: -DOT_SIZE / 2, pointerEvents: 'none' },
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    padding: SPACE.sm,
-    gap: SPACE.sm,
-    pointerEvents: 'box-none',
-  },
   hint: {
     alignSelf: 'center',
     paddingHorizontal: SPACE.sm,

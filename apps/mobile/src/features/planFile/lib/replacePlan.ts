@@ -6,9 +6,9 @@ import { showToast } from '@/store/promptStore';
 
 /** Stores a plan in place of the saved one, and offers to take that back. */
 export async function replacePlan({ plan, settings }: Draft, message: string): Promise<void> {
-  const before = { plan: usePlanStore.getState(), settings: useHomeSettingsStore.getState() };
+  const before = { plan: usePlanStore.getState().plan, settings: useHomeSettingsStore.getState() };
   function restore() {
-    void usePlanStore.save(before.plan);
+    void storePlan(before.plan);
     if (settings) void useHomeSettingsStore.save(before.settings);
   }
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
 import type { Point } from '@/domain/plan/plan.schema';
@@ -7,6 +7,7 @@ import { shortenName } from '@/domain/rooms/shortName';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/theme';
 import { Button } from '@/ui/Button';
+import { DragSurface } from '@/ui/DragSurface';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
@@ -47,11 +48,14 @@ export function DeviceRow({ accessory, flow, carrying, onDrop }: DeviceRowProps)
 
   return (
     <View style={[styles.row, isChosen && { backgroundColor: accentTint }]}>
-      <GestureDetector gesture={Gesture.Race(drag, tap)}>
-        <View aria-hidden collapsable={false} testID={`place-grip-${id}`} style={styles.grip}>
-          <DeviceDot accessory={accessory} isInHand={isChosen} />
-        </View>
-      </GestureDetector>
+      <DragSurface
+        gesture={Gesture.Race(drag, tap)}
+        aria-hidden
+        testID={`place-grip-${id}`}
+        style={styles.grip}
+      >
+        <DeviceDot accessory={accessory} isInHand={isChosen} />
+      </DragSurface>
       <Tappable
         testID={`place-row-${id}`}
         role="checkbox"

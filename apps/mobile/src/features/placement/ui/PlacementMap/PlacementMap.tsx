@@ -1,5 +1,4 @@
 import { useMemo, type RefObject } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { boundsAround, boundsMeet, boundsOf, padBounds } from '@/domain/geometry/bounds';
@@ -106,35 +105,38 @@ export function PlacementMap({ flow, carrying, viewport }: PlacementMapProps) {
     );
   }
 
-  return (
+  const overlay = (
     <>
-      <PlanCanvas
-        testID="placement-map"
-        {...{ viewport, floor, fills, focus }}
-        insetTop={HINT_HEIGHT}
-        onTap={handleTap}
-        onDragStart={handleDragStart}
+      <Text
+        variant="caption"
+        aria-live="polite"
+        style={[styles.hint, { backgroundColor: palette.page }]}
       >
-        {renderDots}
-      </PlanCanvas>
-      <View style={styles.overlay}>
-        <Text
-          variant="caption"
-          aria-live="polite"
-          style={[styles.hint, { backgroundColor: palette.page }]}
-        >
-          {chosen ? t('placement.hintChosen', { name: chosen.name }) : t('placement.hint')}
-        </Text>
-        {!room && plan.floors.length > 1 && (
-          <Segmented<number>
-            label={t('editor.floors.title')}
-            options={plan.floors.map((item) => ({ value: item.level, label: floorName(item) }))}
-            value={level}
-            onChange={flow.setLevel}
-            style={styles.floors}
-          />
-        )}
-      </View>
+        {chosen
+          ? t('placement.hintChosen', { name: chosen.name })
+          : t(flow.isComplete ? 'placement.hintComplete' : 'placement.hint')}
+      </Text>
+      {!room && plan.floors.length > 1 && (
+        <Segmented<number>
+          label={t('editor.floors.title')}
+          options={plan.floors.map((item) => ({ value: item.level, label: floorName(item) }))}
+          value={level}
+          onChange={flow.setLevel}
+          style={styles.floors}
+        />
+      )}
     </>
+  );
+
+  return (
+    <PlanCanvas
+      testID="placement-map"
+      {...{ viewport, floor, fills, focus, overlay }}
+      insetTop={HINT_HEIGHT}
+      onTap={handleTap}
+      onDragStart={handleDragStart}
+    >
+      {renderDots}
+    </PlanCanvas>
   );
 }

@@ -1,0 +1,1 @@
+export { EditorGridBar } from './EditorGrid-Bar';
