@@ -1,11 +1,12 @@
 import type { Bounds } from '@/domain/geometry/geometry.typings';
 import { SPACE } from '@/theme';
 
-import type { Size } from '../useMeasure';
 import type { Frame } from './camera';
 
 /** Of a phone's height. */
 export const ROOM_PANEL_SHARE = 0.46;
+
+type Size = Pick<Bounds, 'width' | 'height'>;
 
 interface Overlays {
   /** The whole screen. */

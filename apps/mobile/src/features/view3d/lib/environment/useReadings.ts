@@ -13,7 +13,7 @@ import type { Storey } from '../mesh/mesh.typings';
 import { listRoomSeries, readPastClimate, type RoomReadings } from './readings';
 
 /** What the rooms of some storeys are tinted by: now, or at a moment of the last 24 hours. */
-export function useReadings(storeys: readonly Storey[], replayAt: number | null): RoomReadings {
+export function useReadings(storeys: readonly Storey[], replayAt: number | null) {
   const { byDrawnId } = useHomeRooms();
   const aspect = useMapStore((state) => state.aspect);
   const settings = useHomeSettingsStore((state) => state.rooms);
@@ -29,9 +29,9 @@ export function useReadings(storeys: readonly Storey[], replayAt: number | null)
     [rooms, aspect, settings],
   );
   const climates = useRoomClimates(rooms);
-  const { series, span } = useSeries(keys, '24h');
+  const { series, span, isLoading } = useSeries(keys, '24h');
 
-  return useMemo(() => {
+  const readings = useMemo((): RoomReadings => {
     const byId = new Map(series.map((each) => [getSeriesId(each), each.points]));
     const getPoints = (key: SeriesKey) => byId.get(getSeriesId(key)) ?? [];
     const at = replayAt ?? span.to;
@@ -46,4 +46,5 @@ export function useReadings(storeys: readonly Storey[], replayAt: number | null)
     });
     return Object.fromEntries(entries);
   }, [rooms, climates, series, span, aspect, settings, replayAt]);
+  return { readings, isAwaited: isLoading && replayAt !== null };
 }

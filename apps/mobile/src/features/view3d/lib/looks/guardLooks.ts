@@ -28,7 +28,7 @@ export function readGuard({ accessoryIds }: Guard, scenery: Scenery): GuardState
   };
 }
 
-export function getStatusColor(status: GuardStatus, scenery: Scenery): string {
+function getStatusColor(status: GuardStatus, scenery: Scenery): string {
   const { alert, open, secure, silent } = PLAN_COLORS[scenery.scheme];
   const { motion } = getHouseColors(scenery);
   return { alert, open, unlocked: open, silent, motion, secure, quiet: secure }[status];

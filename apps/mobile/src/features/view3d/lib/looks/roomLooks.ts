@@ -14,7 +14,7 @@ function getComfortLook({ id, kind }: Room, scenery: Scenery): Look {
   if (reading) return { color: COMFORT_COLORS[scheme][reading.level] };
   if (kind === 'outdoor') return { color: getHouseColors(scenery).paving };
   if (kind === 'tray') return { color: PLAN_COLORS[scheme].tray };
-  return { color: COMFORT_COLORS[scheme].noData, hatch: 1 };
+  return { color: COMFORT_COLORS[scheme].noData, hatch: Number(!scenery.isAwaited) };
 }
 
 function getSecurityLook(states: readonly GuardState[], scenery: Scenery): Look {

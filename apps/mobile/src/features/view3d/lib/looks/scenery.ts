@@ -14,6 +14,8 @@ export interface Scenery {
   scheme: Scheme;
   /** Now, or at the replayed moment. */
   readings: RoomReadings;
+  /** A replay's history is still on its way, so a missing reading is no gap yet. */
+  isAwaited: boolean;
   /** Alerts and motion. */
   signals: Signals;
   /** Gives nothing in a replay, when only the readings are known. */

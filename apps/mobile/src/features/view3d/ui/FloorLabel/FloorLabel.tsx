@@ -54,6 +54,7 @@ export function FloorLabel({ storey: { floor, geometry }, guards, scenery }: Flo
   function describe(): StatusLine {
     if (!isLive) return { text: format.t('common.notConnected'), tone: 'muted' };
     if (scenery.layer === 'environment') {
+      if (scenery.isAwaited) return { text: format.t('common.loading'), tone: 'muted' };
       const readings = geometry.rooms.flatMap(({ room }) => scenery.readings[room.id] ?? []);
       return describeComfort(readings, format);
     }

@@ -43,12 +43,12 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
   const { placements } = usePlan();
   const isRoomy = useIsRoomy();
   const scheme = useScheme();
-  const readings = useReadings(storeys, replayAt);
+  const { readings, isAwaited } = useReadings(storeys, replayAt);
   const signals = useSignals();
   const getAccessory = replayAt === null ? live.get : knowNothing;
   const scenery: Scenery = useMemo(
-    () => ({ layer, scheme, readings, signals, getAccessory }),
-    [layer, scheme, readings, signals, getAccessory],
+    () => ({ layer, scheme, readings, isAwaited, signals, getAccessory }),
+    [layer, scheme, readings, isAwaited, signals, getAccessory],
   );
   usePaint(stage, storeys, guards, scenery);
 
@@ -93,6 +93,7 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
               geometry={geometry}
               shows={shows}
               isTerse={isTerse}
+              isAwaited={isAwaited}
             />
           );
         })}

@@ -12,7 +12,6 @@ import { useSession } from '@/hooks/useSession';
 import { PALETTES, SchemeContext, SPACE } from '@/theme';
 import { WhileInFront } from '@/ui/WhileInFront';
 
-import { useFraming } from '../../lib/camera/useFraming';
 import { isWatched, listGuards } from '../../lib/security/guards';
 import { useShowDevice } from '../../lib/security/useShowDevice';
 import { useOutdoors } from '../../lib/stage/useOutdoors';
@@ -25,6 +24,7 @@ import { Orbiter } from '../Orbiter';
 import { RoomPanel } from '../RoomPanel';
 import { ViewHeader } from '../ViewHeader';
 import { styles } from './HouseView.styles';
+import { useFraming } from './useFraming';
 
 /** The house fills the screen, and the controls float over it. */
 export function HouseView() {
@@ -50,15 +50,14 @@ export function HouseView() {
   useBackPress(hasRoom || subject ? showOverview : null);
 
   const insets = useSafeAreaInsets();
-  const { screen, isWide, sideWidth, measureScreen, measureHeader, measureDock, measureSide } =
-    useFraming(stage, hasRoom, storeys.length > 1);
+  const { screen, isWide, sideWidth, measuring } = useFraming(stage, hasRoom, storeys.length > 1);
 
   const sides = { paddingLeft: insets.left + SPACE.ms, paddingRight: insets.right + SPACE.ms };
   const tools = <CameraTools stage={stage} arrangement={arrangement} />;
   return (
     <View
       testID="view3d"
-      onLayout={measureScreen}
+      {...measuring.screen}
       style={[styles.screen, { backgroundColor: PALETTES[scheme].page }]}
     >
       <SchemeContext value={scheme}>
@@ -73,7 +72,7 @@ export function HouseView() {
         </WhileInFront>
         <View
           testID="view3d-header"
-          onLayout={measureHeader}
+          {...measuring.header}
           style={[
             styles.header,
             sides,
@@ -89,7 +88,7 @@ export function HouseView() {
         </View>
         {!hasRoom && (
           <View
-            onLayout={measureDock}
+            {...measuring.dock}
             style={[
               styles.dock,
               isWide && styles.wideDock,
@@ -104,7 +103,7 @@ export function HouseView() {
       </SchemeContext>
       {hasRoom && screen && (
         <WhileInFront>
-          <RoomPanel roomKey={roomKey} height={screen.height} onLayout={measureSide} />
+          <RoomPanel roomKey={roomKey} height={screen.height} onLayout={measuring.side.onLayout} />
         </WhileInFront>
       )}
     </View>

@@ -5,9 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Point } from '@/domain/plan/plan.schema';
 import { useFormat } from '@/hooks/useFormat';
+import { DRAG_SLOP, DragSurface, useDragGuard } from '@/ui/DragSurface';
 import { useWheel } from '@/ui/Viewport';
 
-import { createCameraGestures, TAP_SLOP } from '../../lib/camera/gestures';
+import { createCameraGestures } from '../../lib/camera/gestures';
 import { useCameraKeys } from '../../lib/camera/useCameraKeys';
 import { LabelHostContext } from '../../lib/labels/labelHost';
 import type { Stage } from '../../lib/stage/stage';
@@ -21,15 +22,16 @@ export function Orbiter({ stage, children }: { stage: Stage; children: ReactNode
   const surface = useRef<View>(null);
   const hasInertia = !useReducedMotion();
   const onTap = useSceneTap(stage);
-  const { moves, isMoving } = useMemo(
-    () => createCameraGestures(stage, hasInertia),
-    [stage, hasInertia],
+  const { guard, isMoving } = useDragGuard();
+  const moves = useMemo(
+    () => Gesture.Simultaneous(guard, ...createCameraGestures(stage, hasInertia, DRAG_SLOP)),
+    [guard, stage, hasInertia],
   );
   const tap = useMemo(
     () =>
       Gesture.Tap()
         .runOnJS(true)
-        .maxDistance(TAP_SLOP)
+        .maxDistance(DRAG_SLOP)
         .onEnd(({ x, y }, hasTapped) => hasTapped && !isMoving() && onTap({ x, y })),
     [isMoving, onTap],
   );
@@ -42,18 +44,16 @@ export function Orbiter({ stage, children }: { stage: Stage; children: ReactNode
   useCameraKeys(stage);
 
   return (
-    <GestureDetector gesture={moves}>
-      <View ref={surface} collapsable={false} style={styles.surface}>
-        <View aria-hidden style={styles.canvas}>
-          <HouseCanvas stage={stage} />
-        </View>
-        <GestureDetector gesture={tap}>
-          <View testID="view3d-scene" collapsable={false} style={StyleSheet.absoluteFill} />
-        </GestureDetector>
-        <View role="group" aria-label={t('view3d.scene')} style={styles.labels}>
-          <LabelHostContext value={host}>{children}</LabelHostContext>
-        </View>
+    <DragSurface gesture={moves} ref={surface} style={styles.surface}>
+      <View aria-hidden style={styles.canvas}>
+        <HouseCanvas stage={stage} />
       </View>
-    </GestureDetector>
+      <GestureDetector gesture={tap}>
+        <View testID="view3d-scene" collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      <View role="group" aria-label={t('view3d.scene')} style={styles.labels}>
+        <LabelHostContext value={host}>{children}</LabelHostContext>
+      </View>
+    </DragSurface>
   );
 }

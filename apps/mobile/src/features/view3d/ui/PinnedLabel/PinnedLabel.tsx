@@ -2,12 +2,12 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useSize } from '@/ui/Size';
 import { Tappable, type TappableProps } from '@/ui/Tappable';
 
 import type { Pin } from '../../lib/labels/labelBoard';
 import { LabelHostContext } from '../../lib/labels/labelHost';
 import { moveLabel } from '../../lib/labels/moveLabel';
-import { useMeasure } from '../../lib/useMeasure';
 import { styles } from './PinnedLabel.styles';
 
 interface PinnedLabelProps extends TappableProps {
@@ -28,7 +28,7 @@ export function PinnedLabel(props: PinnedLabelProps) {
   const { board, isMoving } = useRequiredContext(LabelHostContext);
   const holder = useRef<View>(null);
   const isUnseen = useRef(true);
-  const [size, measure] = useMeasure();
+  const [size, measuring] = useSize();
   const [isFocused, setIsFocused] = useState(false);
 
   useLayoutEffect(() => {
@@ -57,7 +57,7 @@ export function PinnedLabel(props: PinnedLabelProps) {
         onBlur={() => setIsFocused(false)}
         style={{ padding: reach }}
       >
-        <View onLayout={measure} style={style}>
+        <View {...measuring} style={style}>
           {children}
         </View>
       </Tappable>

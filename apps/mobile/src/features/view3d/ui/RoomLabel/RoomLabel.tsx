@@ -28,6 +28,8 @@ interface RoomLabelProps extends Partial<ShownReading> {
   shows: 'name' | 'now' | 'past';
   /** Space is short, so a reading stands without the room's name. */
   isTerse: boolean;
+  /** A reading may yet arrive. */
+  isAwaited: boolean;
 }
 
 /** These are bare numbers without their unit. */
@@ -39,7 +41,7 @@ const findActivity = (thermostats: Accessory[]) =>
   );
 
 export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
-  const { room, geometry, shows, isTerse, metric, value, level, trend } = props;
+  const { room, geometry, shows, isTerse, isAwaited, metric, value, level, trend } = props;
   const { t, reading, shortReading } = useFormat();
   const palette = usePalette();
   const isRoomy = useIsRoomy();
@@ -54,8 +56,9 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
   const isSpoken = shows !== 'name' && (isKnown || geometry.room.kind === 'indoor');
   // Where space is short, the hatched floor is left to say that there is no data.
   const isNameOnly = !isSpoken || (isTerse && !isKnown);
+  const lack = t(isAwaited ? 'common.loading' : 'common.noData');
   const spoken = [
-    isKnown ? reading(metric, value) : t('common.noData'),
+    isKnown ? reading(metric, value) : lack,
     level && t(`comfort.level.${level}`),
     trend && t(`chart.trend.${trend}`),
     activity && t(`view3d.activity.${activity}`),
@@ -97,7 +100,7 @@ export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
             </Text>
           ) : (
             <Text variant="small" tone="muted">
-              {t('common.noData')}
+              {lack}
             </Text>
           )}
           {trend && trend !== 'steady' && <Icon name={TREND_ICONS[trend]} size={13} tone="muted" />}

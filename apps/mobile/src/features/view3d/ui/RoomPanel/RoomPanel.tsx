@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoomDetails } from '@/features/rooms';
@@ -10,7 +10,6 @@ import { SidePanel } from '@/ui/SidePanel';
 
 import { ROOM_PANEL_SHARE } from '../../lib/camera/getFrame';
 import { openRoom } from '../../lib/openRoom';
-import type { useMeasure } from '../../lib/useMeasure';
 import { showOverview } from '../../lib/viewStore';
 
 interface RoomPanelProps {
@@ -19,7 +18,7 @@ interface RoomPanelProps {
   /** Of the screen. */
   height: number;
   /** Measures the side panel. */
-  onLayout: ReturnType<typeof useMeasure>[1];
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 export function RoomPanel({ roomKey, height, onLayout }: RoomPanelProps) {

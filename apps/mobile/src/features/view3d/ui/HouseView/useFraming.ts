@@ -1,18 +1,18 @@
 import { useLayoutEffect } from 'react';
 
 import { useLayout } from '@/theme';
+import { useSize } from '@/ui/Size';
 
-import type { Stage } from '../stage/stage';
-import { useMeasure } from '../useMeasure';
-import { getFrame, listCovered } from './getFrame';
+import { getFrame, listCovered } from '../../lib/camera/getFrame';
+import type { Stage } from '../../lib/stage/stage';
 
 /** Measures the screen and what floats over it, and keeps the house framed in the rest. */
 export function useFraming(stage: Stage, hasRoom: boolean, hasFloorLabels: boolean) {
   const isWide = useLayout().hasSidePanel;
-  const [screen, measureScreen] = useMeasure();
-  const [header, measureHeader] = useMeasure();
-  const [dock, measureDock] = useMeasure();
-  const [side, measureSide] = useMeasure();
+  const [screen, measuringScreen] = useSize();
+  const [header, measuringHeader] = useSize();
+  const [dock, measuringDock] = useSize();
+  const [side, measuringSide] = useSize();
   const sideWidth = isWide && hasRoom ? (side?.width ?? 0) : 0;
 
   useLayoutEffect(() => {
@@ -27,9 +27,11 @@ export function useFraming(stage: Stage, hasRoom: boolean, hasFloorLabels: boole
     screen: header && screen,
     isWide,
     sideWidth,
-    measureScreen,
-    measureHeader,
-    measureDock,
-    measureSide,
+    measuring: {
+      screen: measuringScreen,
+      header: measuringHeader,
+      dock: measuringDock,
+      side: measuringSide,
+    },
   };
 }
