@@ -1,1 +1,1 @@
-export { RoomsScreen as default } from '@/features/rooms';
+export { OverviewScreen as default } from '@/features/rooms';

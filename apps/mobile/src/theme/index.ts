@@ -1,6 +1,6 @@
 export { getLampColor, mixColors } from './lampColor';
 export { PALETTES, type Palette, type Scheme, type Tone } from './palette';
-export { COMFORT_COLORS, PLAN_COLORS, type ComfortColors, type PlanColors } from './planColors';
+export { COMFORT_COLORS, PLAN_COLORS, type PlanColors } from './planColors';
 export { SchemeContext } from './schemeContext';
 export { getSkyColors } from './skyColor';
 export * from './tokens';

@@ -43,7 +43,7 @@ const dark: PlanColors = {
 
 export const PLAN_COLORS: Record<Scheme, PlanColors> = { light, dark };
 
-export type ComfortColors = Record<ComfortLevel | 'noData', string>;
+type ComfortColors = Record<ComfortLevel | 'noData', string>;
 
 /** Room tints for the map, the 3D view and their legends. Plain text stays readable on each. */
 export const COMFORT_COLORS: Record<Scheme, ComfortColors> = {

@@ -2,7 +2,7 @@ import type { SeriesPoint, TimeSpan } from './history.typings';
 import type { KnownPoint } from './seriesValues';
 
 /** Each unbroken stretch, held to the start of the gap after it or to the end of the span. */
-export function splitAtGaps(points: readonly SeriesPoint[], until: number): KnownPoint[][] {
+function splitAtGaps(points: readonly SeriesPoint[], until: number): KnownPoint[][] {
   const stretches: KnownPoint[][] = [];
   let stretch: KnownPoint[] = [];
   for (const { at, value } of [...points, { at: until, value: null }]) {
@@ -17,7 +17,7 @@ export function splitAtGaps(points: readonly SeriesPoint[], until: number): Know
 }
 
 /** Keeps both ends, and the lowest and highest point of each period, so that no peak is lost. */
-export function thinPoints(points: readonly KnownPoint[], periodMs: number): KnownPoint[] {
+function thinPoints(points: readonly KnownPoint[], periodMs: number): KnownPoint[] {
   const periods = new Map<number, [low: KnownPoint, high: KnownPoint]>();
   for (const point of points) {
     const period = Math.floor(point.at / periodMs);

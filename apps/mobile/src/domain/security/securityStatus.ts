@@ -22,7 +22,7 @@ export function isLocking({ type, kind }: AccessoryInfo): boolean {
   return type === 'lock' || kind === 'bolt';
 }
 
-export function isClosable(accessory: AccessoryInfo): boolean {
+function isClosable(accessory: AccessoryInfo): boolean {
   const { kind } = accessory;
   return kind === 'door' || kind === 'window' || kind === 'vent' || isEntrance(accessory);
 }

@@ -1,2 +1,2 @@
 export { RoomDetails } from './ui/RoomDetails';
-export { RoomsScreen } from './ui/RoomsScreen';
+export { OverviewScreen } from './ui/OverviewScreen';

@@ -1,3 +1,3 @@
 export { AccessoryBadge } from './AccessoryBadge';
 export { getAccessoryIcon } from './accessoryIcon';
-export { getAccessoryLook, type AccessoryLook } from './accessoryLook';
+export { getAccessoryLook } from './accessoryLook';

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { usePalette } from '@/theme';
 
+import { DragSurface } from '../DragSurface';
 import { Tappable } from '../Tappable';
 import { styles } from './PullUpPanel.styles';
 import type { PullUpPanelProps } from './PullUpPanel.typings';
@@ -28,20 +29,18 @@ export function PullUpPanel(props: PullUpPanelProps) {
 
   return (
     <Animated.View style={[styles.panel, colors, sizing]}>
-      <GestureDetector gesture={gripDrag}>
-        <View collapsable={false}>
-          <Tappable
-            testID="panel-handle"
-            label={t(isRaised ? 'common.collapse' : 'common.expand')}
-            aria-expanded={isRaised}
-            onPress={() => wasDragged() || onRaisedChange(!isRaised)}
-            hitSlop={12}
-            style={styles.grip}
-          >
-            <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-          </Tappable>
-        </View>
-      </GestureDetector>
+      <DragSurface gesture={gripDrag}>
+        <Tappable
+          testID="panel-handle"
+          label={t(isRaised ? 'common.collapse' : 'common.expand')}
+          aria-expanded={isRaised}
+          onPress={() => wasDragged() || onRaisedChange(!isRaised)}
+          hitSlop={12}
+          style={styles.grip}
+        >
+          <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+        </Tappable>
+      </DragSurface>
       <ScrollView
         ref={scroller}
         scrollEnabled={isRaised}

@@ -5,9 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_MS } from '@/theme';
 
+import { DRAG_SLOP } from '../DragSurface';
 import type { PullUpPanelProps } from './PullUpPanel.typings';
 
-const DRAG_SLOP = 8;
 /** How far a drag has to be heading to leave the height it started from. */
 const DECISIVE_DRAG = 80;
 const FLING_SECONDS = 0.15;

@@ -1,2 +1,1 @@
 export { Segmented } from './Segmented';
-export type { SegmentedOption } from './Segmented.typings';

@@ -1,13 +1,14 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, useLayout, usePalette } from '@/theme';
 
+import { DragSurface } from '../DragSurface';
 import { KeyboardAvoider } from '../Keyboard';
 import { OverlayOutlet, SEE_THROUGH_MODAL } from '../Overlay';
-import { SheetHeader } from '../SheetHeader';
+import { SheetTitleBar } from '../SheetTitleBar';
 import { styles } from './Sheet.styles';
 import type { SheetProps } from './Sheet.typings';
 import { useSheetDrag } from './useSheetDrag';
@@ -35,14 +36,10 @@ export function Sheet({ children, testID, ...header }: SheetProps) {
             testID={testID}
             style={[styles.sheet, isCentred && styles.sheetCentred, colors, slide]}
           >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                {!isCentred && (
-                  <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-                )}
-                <SheetHeader {...header} />
-              </View>
-            </GestureDetector>
+            <DragSurface gesture={drag}>
+              {!isCentred && <View style={[styles.handle, { backgroundColor: palette.outline }]} />}
+              <SheetTitleBar {...header} />
+            </DragSurface>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.body, { paddingBottom: bottom + SPACE.lg }]}

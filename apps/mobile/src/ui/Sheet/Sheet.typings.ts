@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { SheetHeaderProps } from '../SheetHeader';
+import type { SheetTitleBarProps } from '../SheetTitleBar';
 
-export interface SheetProps extends SheetHeaderProps {
+export interface SheetProps extends SheetTitleBarProps {
   /** The scrolling body. */
   children: ReactNode;
   /** For end-to-end tests. */

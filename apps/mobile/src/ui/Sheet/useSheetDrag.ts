@@ -5,6 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_MS } from '@/theme';
 
+import { DRAG_SLOP } from '../DragSurface';
+
 const CLOSING_DRAG = 80;
 const ENTRY_SLIDE = 48;
 
@@ -15,7 +17,7 @@ export function useSheetDrag(onClose: () => void, isEnabled: boolean) {
 
   const drag = Gesture.Pan()
     .enabled(isEnabled)
-    .activeOffsetY(8)
+    .activeOffsetY(DRAG_SLOP)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > CLOSING_DRAG) scheduleOnRN(onClose);

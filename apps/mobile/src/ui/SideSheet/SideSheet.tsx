@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import type { SheetProps } from '../Sheet';
-import { SheetHeader } from '../SheetHeader';
+import { SheetTitleBar } from '../SheetTitleBar';
 import { SidePanel } from '../SidePanel';
 import { styles } from './SideSheet.styles';
 
@@ -9,7 +9,7 @@ import { styles } from './SideSheet.styles';
 export function SideSheet({ children, testID, ...header }: SheetProps) {
   return (
     <SidePanel role="dialog" aria-label={header.title} testID={testID} style={styles.sheet}>
-      <SheetHeader {...header} />
+      <SheetTitleBar {...header} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
       </ScrollView>

@@ -1,2 +1,1 @@
 export { TimeField } from './TimeField';
-export type { TimeFieldProps } from './TimeField.typings';

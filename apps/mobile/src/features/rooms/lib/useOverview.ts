@@ -9,10 +9,10 @@ import { useDirectory, usePlan } from '@/hooks/useHome';
 
 import type { CardModel, OverviewSection } from './overviewLines';
 import { useFilteredIds, type Filter } from './useFindings';
-import { useRoomList } from './useRoomList';
+import { useOrderedRooms } from './useOrderedRooms';
 
 function useCards(query: string, filter: Filter | null): CardModel[] {
-  const rooms = useRoomList();
+  const rooms = useOrderedRooms();
   const search = useMemo(() => createHomeSearch(rooms), [rooms]);
   const filtered = useFilteredIds(filter);
 
@@ -36,7 +36,7 @@ function getSectionKey(room: HomeRoom) {
 export function useOverview(query: string, filter: Filter | null): OverviewSection[] {
   const { t, floorName } = useFormat();
   const cards = useCards(query, filter);
-  const rooms = useRoomList();
+  const rooms = useOrderedRooms();
   const drawnFloors = usePlan().floors;
   const platformFloors = useDirectory().floors;
 

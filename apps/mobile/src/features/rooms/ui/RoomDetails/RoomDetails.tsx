@@ -5,7 +5,7 @@ import { isTray } from '@/domain/rooms/homeRooms';
 import { findNeighbours } from '@/domain/rooms/roomOrder';
 import { useHomeRooms } from '@/hooks/useHome';
 
-import { useRoomList } from '../../lib/useRoomList';
+import { useOrderedRooms } from '../../lib/useOrderedRooms';
 import { RoomDetailsBody } from './-Body';
 import { RoomDetailsHeader } from './-Header';
 import { styles } from './RoomDetails.styles';
@@ -14,7 +14,7 @@ import type { RoomDetailsProps } from './RoomDetails.typings';
 /** One room, for the map, the overview and the 3D view. Its host scrolls it. */
 export function RoomDetails({ roomKey, origin, onStep, onClose }: RoomDetailsProps) {
   const { byKey } = useHomeRooms();
-  const listed = useRoomList();
+  const listed = useOrderedRooms();
   const room = byKey.get(roomKey) ?? listed.find(({ key }) => key === roomKey);
   const neighbours = useMemo(() => {
     // A plan can step only to what is drawn on it, and 3D leaves out the trays.

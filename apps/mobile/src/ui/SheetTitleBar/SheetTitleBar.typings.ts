@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-export interface SheetHeaderProps {
+export interface SheetTitleBarProps {
   /** Its heading and accessible name. */
   title: string;
   /** Under the title. */

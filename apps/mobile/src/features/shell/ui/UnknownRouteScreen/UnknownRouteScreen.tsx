@@ -5,7 +5,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 
-export function NotFoundScreen() {
+export function UnknownRouteScreen() {
   const { t } = useTranslation();
   return (
     <Notice>

@@ -32,7 +32,7 @@ function useCaption(): string {
     .join(' · ');
 }
 
-export function RoomsScreenTitle({ isArranging, onArrangingChange }: TitleProps) {
+export function OverviewScreenTitle({ isArranging, onArrangingChange }: TitleProps) {
   const { t } = useFormat();
   const caption = useCaption();
   const canArrange = useHomeRooms().rooms.length > 1;

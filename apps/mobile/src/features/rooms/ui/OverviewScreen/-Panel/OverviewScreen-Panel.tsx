@@ -9,7 +9,7 @@ import { WhileInFront } from '@/ui/WhileInFront';
 
 import { HomeGlance } from '../../HomeGlance';
 import { RoomDetails } from '../../RoomDetails';
-import { styles } from '../RoomsScreen.styles';
+import { styles } from '../OverviewScreen.styles';
 
 interface PanelProps {
   /** The room that is open. */
@@ -77,7 +77,7 @@ function Side({ roomKey, onOpen, onClose }: PanelProps) {
 }
 
 /** A room's details: beside the list on a tablet, and over it on a phone. */
-export const RoomsScreenPanel = memo(function RoomsScreenPanel(props: PanelProps) {
+export const OverviewScreenPanel = memo(function OverviewScreenPanel(props: PanelProps) {
   const { roomKey } = props;
   if (useLayout().hasSidePanel) return <Side {...props} />;
   return <WhileInFront>{roomKey !== null && <Sheet {...props} roomKey={roomKey} />}</WhileInFront>;

@@ -4,9 +4,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { Field } from '@/ui/Field';
 import { IconButton } from '@/ui/IconButton';
 
-import { styles } from '../RoomsScreen.styles';
+import { styles } from '../OverviewScreen.styles';
 
-export function RoomsScreenSearch(props: { text: string; onChange(text: string): void }) {
+export function OverviewScreenSearch(props: { text: string; onChange(text: string): void }) {
   const { text, onChange } = props;
   const { t } = useFormat();
   return (

@@ -7,7 +7,7 @@ import { useHomeRooms } from '@/hooks/useHome';
 import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 
 /** Every room in the user's order, then a group for each type of accessory that is in none. */
-export function useRoomList(): HomeRoom[] {
+export function useOrderedRooms(): HomeRoom[] {
   const { t } = useFormat();
   const { rooms, roomless } = useHomeRooms();
   const order = useHomeSettingsStore((state) => state.roomOrder);

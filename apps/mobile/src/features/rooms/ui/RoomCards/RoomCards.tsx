@@ -11,9 +11,9 @@ import {
 } from '../../lib/overviewLines';
 import { ArrangeRow } from '../ArrangeRow';
 import { RoomCard } from '../RoomCard';
-import { styles } from './RoomList.styles';
+import { styles } from './RoomCards.styles';
 
-interface RoomListProps {
+interface RoomCardsProps {
   /** By floor. */
   sections: OverviewSection[];
   /** How many cards stand side by side. */
@@ -31,7 +31,7 @@ interface RoomListProps {
 }
 
 /** Draws only the cards near the screen, so that a large home opens as fast as a small one. */
-export const RoomList = memo(function RoomList(props: RoomListProps) {
+export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
   const { sections, isArranging, openKey, onOpen } = props;
   const columns = isArranging ? 1 : props.columns;
   const lines = useMemo(() => {

@@ -16,16 +16,16 @@ import { Section } from '@/ui/Section';
 
 import type { Filter } from '../../lib/useFindings';
 import { useOverview } from '../../lib/useOverview';
-import { useRoomList } from '../../lib/useRoomList';
+import { useOrderedRooms } from '../../lib/useOrderedRooms';
 import { Favourites } from '../Favourites';
 import { HomeAnswers } from '../HomeAnswers';
-import { RoomList } from '../RoomList';
+import { RoomCards } from '../RoomCards';
 import { SceneButtons } from '../SceneButtons';
-import { RoomsScreenEmpty } from './-Empty';
-import { RoomsScreenPanel } from './-Panel';
-import { RoomsScreenSearch } from './-Search';
-import { RoomsScreenTitle } from './-Title';
-import { styles } from './RoomsScreen.styles';
+import { OverviewScreenEmpty } from './-Empty';
+import { OverviewScreenPanel } from './-Panel';
+import { OverviewScreenSearch } from './-Search';
+import { OverviewScreenTitle } from './-Title';
+import { styles } from './OverviewScreen.styles';
 
 const LEAST_CARD_WIDTH = 330;
 
@@ -45,7 +45,7 @@ function useMatchingScenes(query: string) {
 }
 
 /** The overview: how every room is doing, and the means to put it right. */
-export function RoomsScreen() {
+export function OverviewScreen() {
   const { t } = useFormat();
   const palette = usePalette();
   const { top, left } = useSafeAreaInsets();
@@ -62,7 +62,7 @@ export function RoomsScreen() {
   const query = useDeferredValue(isArranging ? '' : text.trim());
   const sections = useOverview(query, filter);
   const scenes = useMatchingScenes(query);
-  const openKey = useRoomList().some(({ key }) => key === chosenKey) ? chosenKey : null;
+  const openKey = useOrderedRooms().some(({ key }) => key === chosenKey) ? chosenKey : null;
 
   const open = useCallback((key: string) => {
     Keyboard.dismiss();
@@ -74,9 +74,9 @@ export function RoomsScreen() {
 
   const header = (
     <View style={styles.header}>
-      <RoomsScreenTitle isArranging={isArranging} onArrangingChange={setIsArranging} />
+      <OverviewScreenTitle isArranging={isArranging} onArrangingChange={setIsArranging} />
       <AlertBanner />
-      {!isArranging && <RoomsScreenSearch text={text} onChange={setText} />}
+      {!isArranging && <OverviewScreenSearch text={text} onChange={setText} />}
       {!isArranging && isKnown && (query === '' || filter) && (
         <HomeAnswers filter={filter} onFilter={setFilter} />
       )}
@@ -93,17 +93,19 @@ export function RoomsScreen() {
   return (
     <View testID="rooms" style={[styles.screen, { backgroundColor: palette.page }]}>
       <View style={[styles.list, { paddingTop: top, paddingLeft: left }]}>
-        <RoomList
+        <RoomCards
           sections={status === 'ready' ? sections : []}
           columns={columns}
           isArranging={isArranging}
           openKey={openKey}
           onOpen={open}
           header={header}
-          empty={isAnswered ? null : <RoomsScreenEmpty query={query} onClear={() => setText('')} />}
+          empty={
+            isAnswered ? null : <OverviewScreenEmpty query={query} onClear={() => setText('')} />
+          }
         />
       </View>
-      <RoomsScreenPanel roomKey={openKey} onOpen={open} onClose={close} />
+      <OverviewScreenPanel roomKey={openKey} onOpen={open} onClose={close} />
     </View>
   );
 }

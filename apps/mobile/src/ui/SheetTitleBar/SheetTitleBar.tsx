@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { styles } from './SheetHeader.styles';
-import type { SheetHeaderProps } from './SheetHeader.typings';
+import { styles } from './SheetTitleBar.styles';
+import type { SheetTitleBarProps } from './SheetTitleBar.typings';
 
-export function SheetHeader({ title, caption, leading, onClose }: SheetHeaderProps) {
+export function SheetTitleBar({ title, caption, leading, onClose }: SheetTitleBarProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>

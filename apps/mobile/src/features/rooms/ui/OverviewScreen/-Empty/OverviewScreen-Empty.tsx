@@ -7,10 +7,10 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
 
-import { styles } from '../RoomsScreen.styles';
+import { styles } from '../OverviewScreen.styles';
 
 /** Why there are no cards. */
-export function RoomsScreenEmpty({ query, onClear }: { query: string; onClear(): void }) {
+export function OverviewScreenEmpty({ query, onClear }: { query: string; onClear(): void }) {
   const { t } = useFormat();
   const { status } = useDirectory();
   const link = useLink();

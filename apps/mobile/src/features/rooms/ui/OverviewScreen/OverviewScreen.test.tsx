@@ -11,7 +11,7 @@ import { selectHome } from '@/store/connectionStore';
 import { useSampleStore } from '@/store/sampleStore';
 
 import * as sentences from '../../lib/describeRoom';
-import { RoomsScreen } from './RoomsScreen';
+import { OverviewScreen } from './OverviewScreen';
 
 jest.mock('expo-router', () => ({
   ...jest.requireActual('expo-router'),
@@ -27,7 +27,7 @@ const getPlatform = () => onSession.mock.lastCall![0].platform;
 
 function Rooms() {
   onSession(useSession());
-  return <RoomsScreen />;
+  return <OverviewScreen />;
 }
 
 beforeEach(async () => {

@@ -1,0 +1,1 @@
+export { OverviewScreenEmpty } from './OverviewScreen-Empty';

@@ -1,0 +1,1 @@
+export { OverviewScreenPanel } from './OverviewScreen-Panel';

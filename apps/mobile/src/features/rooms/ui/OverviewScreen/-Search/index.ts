@@ -1,0 +1,1 @@
+export { OverviewScreenSearch } from './OverviewScreen-Search';

@@ -1,0 +1,1 @@
+export { OverviewScreenTitle } from './OverviewScreen-Title';

@@ -1,1 +1,0 @@
-export { RoomList } from './RoomList';

@@ -1,1 +1,0 @@
-export { RoomsScreenEmpty } from './RoomsScreen-Empty';

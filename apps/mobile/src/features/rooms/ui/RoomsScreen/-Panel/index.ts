@@ -1,1 +1,0 @@
-export { RoomsScreenPanel } from './RoomsScreen-Panel';

@@ -1,1 +1,0 @@
-export { RoomsScreenSearch } from './RoomsScreen-Search';

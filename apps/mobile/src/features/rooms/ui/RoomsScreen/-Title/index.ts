@@ -1,1 +1,0 @@
-export { RoomsScreenTitle } from './RoomsScreen-Title';

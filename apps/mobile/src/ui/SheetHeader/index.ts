@@ -1,2 +1,0 @@
-export { SheetHeader } from './SheetHeader';
-export type { SheetHeaderProps } from './SheetHeader.typings';

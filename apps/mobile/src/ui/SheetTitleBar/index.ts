@@ -1,0 +1,2 @@
+export { SheetTitleBar } from './SheetTitleBar';
+export type { SheetTitleBarProps } from './SheetTitleBar.typings';
