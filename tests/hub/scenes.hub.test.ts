@@ -89,7 +89,7 @@ it('writes targets that the hub can bring about, for every type', async () => {
   await hub.callService('fan.turn_off', 'fan.ceiling_fan');
 });
 
-it('says so when the hub does not load the file that scenes are saved to', async () => {
+it('says so when the hub does not load the file that scenes are saved to, and leaves no new one in it', async () => {
   const scene = await storeScene({ 'switch.ac': 'on' });
   const { config_dir } = await hub.ws<{ config_dir: string }>({ type: 'get_config' });
   const file = `${config_dir}/configuration.yaml`;
@@ -98,6 +98,16 @@ it('says so when the hub does not load the file that scenes are saved to', async
   try {
     const saving = getPlatform().saveScene({ ...scene, actions: scene.actions ?? [] });
     await expect(saving).rejects.toMatchObject({ reason: 'notLoaded' });
+
+    const adding = getPlatform().saveScene({
+      id: null,
+      name: 'Unloaded',
+      actions: scene.actions ?? [],
+    });
+    await expect(adding).rejects.toMatchObject({ reason: 'notLoaded' });
+    const written = readFileSync(`${config_dir}/scenes.yaml`, 'utf8');
+    expect(written).toContain('From the hub');
+    expect(written).not.toContain('Unloaded');
   } finally {
     writeFileSync(file, settings);
     await hub.callService('scene.reload');

@@ -8,7 +8,7 @@ export const failure = {
   blockedOrigin:
     'Home Assistant does not accept edits from this page. Add its address to the allowed CORS origins, under Settings, System, Network',
   notLoaded:
-    'Home Assistant saved it but did not load it. Include scenes.yaml and automations.yaml in its configuration',
+    'Home Assistant did not load it. Include scenes.yaml and automations.yaml in its configuration',
   wrongCode: 'That code was not accepted',
   unsupported: 'It cannot do that',
   refused: 'Your home refused this',

@@ -11,7 +11,7 @@ export const failure: typeof english = {
   blockedOrigin:
     'Home Assistant non accetta modifiche da questa pagina. Aggiungi il suo indirizzo alle origini CORS consentite, in Impostazioni, Sistema, Rete',
   notLoaded:
-    'Home Assistant ha salvato ma non ha caricato la modifica. Includi scenes.yaml e automations.yaml nella sua configurazione',
+    'Home Assistant non ha caricato la modifica. Includi scenes.yaml e automations.yaml nella sua configurazione',
   wrongCode: 'Il codice non è stato accettato',
   unsupported: 'Non può farlo',
   refused: 'La casa ha rifiutato la richiesta',

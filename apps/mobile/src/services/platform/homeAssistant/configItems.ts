@@ -1,4 +1,4 @@
-import { PlatformError } from '@/domain/platform/platformError';
+import { getFailure, PlatformError } from '@/domain/platform/platformError';
 
 import type { HubClient } from './client.typings';
 import { withTimeout } from './link/timeouts';
@@ -16,7 +16,7 @@ export function getConfigId({ attributes: { id } }: HubEntity): string | undefin
 }
 
 /** The time, as in the hub's own editors, with a random tail for two saves in one instant. */
-export const mintConfigId = () => `${Date.now()}${Math.random().toString(36).slice(2, 8)}`;
+const mintConfigId = () => `${Date.now()}${Math.random().toString(36).slice(2, 8)}`;
 
 /** The hub's editor API for `scenes.yaml` or `automations.yaml`. It is for administrators only. */
 export function createConfigItems(client: HubClient, domain: 'scene' | 'automation') {
@@ -42,6 +42,21 @@ export function createConfigItems(client: HubClient, domain: 'scene' | 'automati
     }
   }
 
+  /** Creates or replaces the whole item, and resolves with its entity once that is loaded. */
+  async function save(configId: string, config: Record<string, unknown>): Promise<HubEntity> {
+    // An id in the body would override the one in the path.
+    const body = { ...config, id: undefined };
+    await writeAndWait(
+      () => client.rest('POST', pathOf(configId), body),
+      ({ current }) => isItem(current, configId),
+    );
+    const entity = find(configId);
+    if (entity) return entity;
+    // A lost link would look the same, and fails here with its own reason.
+    await client.send({ type: 'ping' });
+    throw new PlatformError('notLoaded');
+  }
+
   return {
     find,
 
@@ -51,19 +66,16 @@ export function createConfigItems(client: HubClient, domain: 'scene' | 'automati
       return config ? asRecord(config) : null;
     },
 
-    /** Creates or replaces the whole item, and resolves with its entity once that is loaded. */
-    async save(configId: string, config: Record<string, unknown>): Promise<HubEntity> {
-      // An id in the body would override the one in the path.
-      const body = { ...config, id: undefined };
-      await writeAndWait(
-        () => client.rest('POST', pathOf(configId), body),
-        ({ current }) => isItem(current, configId),
-      );
-      const entity = find(configId);
-      if (entity) return entity;
-      // A lost link would look the same, and fails here with its own reason.
-      await client.send({ type: 'ping' });
-      throw new PlatformError('notLoaded');
+    save,
+
+    /** Saves a new item. One that the hub does not load is taken out again, so a retry is no duplicate. */
+    async create(config: Record<string, unknown>, configId = mintConfigId()): Promise<HubEntity> {
+      try {
+        return await save(configId, config);
+      } catch (error) {
+        if (getFailure(error) === 'notLoaded') await client.rest('DELETE', pathOf(configId));
+        throw error;
+      }
     },
 
     async remove(configId: string): Promise<void> {

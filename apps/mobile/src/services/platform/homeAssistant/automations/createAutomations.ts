@@ -2,7 +2,7 @@ import { PlatformError } from '@/domain/platform/platformError';
 import type { Automation, AutomationPlatform } from '@/domain/routines/automation.typings';
 
 import type { HubClient } from '../client.typings';
-import { createConfigItems, getConfigId, isLoaded, mintConfigId } from '../configItems';
+import { createConfigItems, getConfigId, isLoaded } from '../configItems';
 import type { EntityChange, HubEntity } from '../mirror/entityStates';
 import { asRecord, isSame } from '../wireValues';
 import { requireEntity } from './accessoryTests';
@@ -94,7 +94,7 @@ export function createAutomations(client: HubClient): AutomationPlatform {
       await client.ready();
       const written = { alias: draft.name, ...writeRule(client, draft) };
       if (draft.id === null) {
-        const entity = await items.save(mintConfigId(), { ...written, mode: 'single' });
+        const entity = await items.create({ ...written, mode: 'single' });
         // It takes over the state of any automation that had the same name in the last week.
         await enable(entity.entityId, true);
         return client.getId(entity.entityId);

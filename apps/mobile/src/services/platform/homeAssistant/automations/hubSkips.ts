@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { getFailure } from '@/domain/platform/platformError';
 import type { AutomationPlatform } from '@/domain/routines/automation.typings';
 import { skipSchema, type SkipOnce } from '@/domain/routines/rule.schema';
 
@@ -40,11 +39,7 @@ export function createHubSkips(
       await client.ready();
       const target = requireEntity(client, skip.automationId);
       const config = writeGuard(skip, target, client.getName(target), client.getFacts().timeZone);
-      const guard = await items.save(getGuardId(skip.id), config).catch(async (error: unknown) => {
-        // The hub wrote the file and does not load it, so take the guard out again.
-        if (getFailure(error) === 'notLoaded') await items.remove(getGuardId(skip.id));
-        throw error;
-      });
+      const guard = await items.create(config, getGuardId(skip.id));
       // The pause may have begun already.
       await client.callService('automation.trigger', guard.entityId, { skip_condition: false });
     },

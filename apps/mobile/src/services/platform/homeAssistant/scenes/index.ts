@@ -5,13 +5,14 @@ import { getFailure, PlatformError } from '@/domain/platform/platformError';
 import type { Scene } from '@/domain/routines/scene.typings';
 
 import type { HubClient } from '../client.typings';
-import { createConfigItems, getConfigId, isLoaded, mintConfigId } from '../configItems';
+import { createConfigItems, getConfigId, isLoaded } from '../configItems';
 import { getDomain, type HubEntity } from '../mirror/entityStates';
 import { asRecord, isSame } from '../wireValues';
 import { readSceneState, writeSceneState } from './sceneStates';
 
 type SceneConfig = Record<string, unknown>;
 
+const NEW_SCENE = { configId: null, config: { entities: {} } };
 const GUARD_DOMAINS = ['lock', 'alarm_control_panel', 'cover', 'group'];
 
 export function createScenes(client: HubClient): ScenePlatform {
@@ -115,12 +116,13 @@ export function createScenes(client: HubClient): ScenePlatform {
 
     async saveScene({ id, name, actions }) {
       await client.ready();
-      const { configId, config }: { configId: string; config: SceneConfig } =
-        id === null ? { configId: mintConfigId(), config: {} } : await openStored(id);
+      const { configId, config } = id === null ? NEW_SCENE : await openStored(id);
       if (!readTargets(config).editable) throw new PlatformError('unsupported');
       const stored = asRecord(config.entities);
       const entities = Object.fromEntries(actions.map((action) => writeTarget(action, stored)));
-      const saved = await items.save(configId, { ...config, name, entities });
+      const written = { ...config, name, entities };
+      if (configId === null) return client.getId((await items.create(written)).entityId);
+      const saved = await items.save(configId, written);
       configs.delete(configId);
       return client.getId(saved.entityId);
     },
