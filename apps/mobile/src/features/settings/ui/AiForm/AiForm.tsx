@@ -2,8 +2,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
-import { Row } from '@/ui/Row';
-import { Toggle } from '@/ui/Toggle';
+import { ToggleRow } from '@/ui/ToggleRow';
 
 import { useAiForm } from '../../lib/useAiForm';
 
@@ -23,17 +22,12 @@ export function AiForm({ onSaved }: { onSaved(): void }) {
         hint={t(keepsKey ? 'assistant.form.keyKept' : 'assistant.form.keyHint')}
       />
       {!hasKeychain && (!keepsKey || key.value !== '') && (
-        <Row
-          title={t('onboarding.hub.remember')}
+        <ToggleRow
+          testID="ai-remember"
+          label={t('onboarding.hub.remember')}
+          value={remember}
+          onChange={setRemember}
           caption={t('assistant.form.rememberHint')}
-          trailing={
-            <Toggle
-              testID="ai-remember"
-              label={t('onboarding.hub.remember')}
-              value={remember}
-              onChange={setRemember}
-            />
-          }
         />
       )}
       <Button

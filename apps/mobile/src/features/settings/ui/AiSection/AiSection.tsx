@@ -11,6 +11,7 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Toggle } from '@/ui/Toggle';
+import { ToggleRow } from '@/ui/ToggleRow';
 
 import { AiForm } from '../AiForm';
 
@@ -70,17 +71,12 @@ export function AiSection() {
           </>
         )}
         {demo && (
-          <Row
-            title={t('assistant.form.standIn')}
+          <ToggleRow
+            testID="ai-stand-in"
+            label={t('assistant.form.standIn')}
+            value={usesStandIn}
+            onChange={(isOn) => void useAiStore.save({ usesStandIn: isOn })}
             caption={t('assistant.form.standInHint')}
-            trailing={
-              <Toggle
-                testID="ai-stand-in"
-                label={t('assistant.form.standIn')}
-                value={usesStandIn}
-                onChange={(isOn) => void useAiStore.save({ usesStandIn: isOn })}
-              />
-            }
           />
         )}
       </Card>
