@@ -2,11 +2,13 @@ export const automations = {
   title: 'Automations',
   add: 'New automation',
   edit: 'Edit automation',
+  search: 'Search automations',
   enabled: '{{name}} enabled',
   next: 'Next: {{moment}}',
   empty: {
     title: 'No automations yet',
     message: 'An automation acts for you at a time, or when something happens.',
+    action: 'Make your first automation',
   },
   notEditable:
     'This automation holds more than this editor can keep, or is defined elsewhere, so only what is understood shows here. Change it in Home Assistant.',
@@ -102,7 +104,7 @@ export const automations = {
     badLimit: 'Type a number',
     addCondition: 'Add a condition',
     removeCondition: 'Remove this condition',
-    condition: 'Kind of condition',
+    kindOf: { trigger: 'Kind of trigger', condition: 'Kind of condition' },
     scene: 'Run a scene',
     noScene: 'No scene',
     noActions: 'Choose a scene, or add a device',

@@ -14,6 +14,7 @@ export const common = {
   notConnected: 'Not connected',
   lower: 'Lower {{name}}',
   raise: 'Raise {{name}}',
+  noMatch: 'Nothing matches. Try other words.',
   expand: 'Show more',
   collapse: 'Show less',
   andMore: '{{listed}} and {{count}} more',

@@ -3,6 +3,7 @@ export const scenes = {
   title: 'Scenes',
   add: 'New scene',
   edit: 'Edit scene',
+  search: 'Search scenes',
   run: 'Run',
   ran: 'Ran {{name}}',
   runNamed: 'Run {{name}}',
@@ -15,6 +16,7 @@ export const scenes = {
   empty: {
     title: 'No scenes yet',
     message: 'A scene sets several devices with one tap.',
+    action: 'Make your first scene',
   },
   notEditable:
     'This scene holds more than this editor can keep, or comes from another app, so it is shown as it is. Change it where it was made.',
@@ -26,13 +28,13 @@ export const scenes = {
     name: 'Name',
     badName: 'Give it a name of up to {{max}} characters',
     devices: 'Devices',
-    devicesCaption: 'Each starts from how it is now. Nothing changes until you run it.',
+    devicesCaption: 'Tap one to set its state. Nothing changes until you run the scene.',
     addDevice: 'Add a device',
     noDevices: 'Add at least one device',
     remove: 'Remove {{name}}',
     search: 'Search devices and rooms',
-    noMatch: 'No device matches',
-    narrow: 'Search to find the other {{count}}',
+    noneToPick: 'Your home has no further device that fits here.',
+    saved: 'Saved {{name}}',
     discard: {
       title: 'Leave without saving?',
       message: 'Your changes will be lost.',

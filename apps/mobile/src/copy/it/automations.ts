@@ -4,11 +4,13 @@ export const automations: typeof english = {
   title: 'Automazioni',
   add: 'Nuova automazione',
   edit: 'Modifica automazione',
+  search: 'Cerca tra le automazioni',
   enabled: '{{name}} attiva',
   next: 'Prossima: {{moment}}',
   empty: {
     title: 'Ancora nessuna automazione',
     message: 'Un’automazione agisce per te a un orario, o quando succede qualcosa.',
+    action: 'Crea la prima automazione',
   },
   notEditable:
     'Questa automazione contiene più di quanto l’editor possa conservare, o è definita altrove, quindi qui vedi solo ciò che è compreso. Modificala in Home Assistant.',
@@ -104,7 +106,7 @@ export const automations: typeof english = {
     badLimit: 'Scrivi un numero',
     addCondition: 'Aggiungi una condizione',
     removeCondition: 'Rimuovi questa condizione',
-    condition: 'Tipo di condizione',
+    kindOf: { trigger: 'Tipo di avvio', condition: 'Tipo di condizione' },
     scene: 'Avvia una scena',
     noScene: 'Nessuna scena',
     noActions: 'Scegli una scena o aggiungi un dispositivo',

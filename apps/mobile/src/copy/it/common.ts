@@ -16,6 +16,7 @@ export const common: typeof english = {
   notConnected: 'Non connesso',
   lower: 'Diminuisci {{name}}',
   raise: 'Aumenta {{name}}',
+  noMatch: 'Nessun risultato. Prova con altre parole.',
   expand: 'Mostra di più',
   collapse: 'Mostra meno',
   andMore: '{{listed}} e altri {{count}}',

@@ -5,6 +5,7 @@ export const scenes: typeof english = {
   title: 'Scene',
   add: 'Nuova scena',
   edit: 'Modifica scena',
+  search: 'Cerca tra le scene',
   run: 'Avvia',
   ran: 'Scena avviata: {{name}}',
   runNamed: 'Avvia {{name}}',
@@ -17,6 +18,7 @@ export const scenes: typeof english = {
   empty: {
     title: 'Ancora nessuna scena',
     message: 'Una scena imposta più dispositivi con un tocco.',
+    action: 'Crea la prima scena',
   },
   notEditable:
     'Questa scena contiene più di quanto l’editor possa conservare, o viene da un’altra app, quindi è mostrata così com’è. Modificala dove è stata creata.',
@@ -28,13 +30,13 @@ export const scenes: typeof english = {
     name: 'Nome',
     badName: 'Scegli un nome di al massimo {{max}} caratteri',
     devices: 'Dispositivi',
-    devicesCaption: 'Ognuno parte da com’è ora. Nulla cambia finché non la avvii.',
+    devicesCaption: 'Toccane uno per sceglierne lo stato. Nulla cambia finché non avvii la scena.',
     addDevice: 'Aggiungi un dispositivo',
     noDevices: 'Aggiungi almeno un dispositivo',
     remove: 'Rimuovi {{name}}',
     search: 'Cerca dispositivi e stanze',
-    noMatch: 'Nessun dispositivo corrisponde',
-    narrow: 'Cerca per trovare gli altri {{count}}',
+    noneToPick: 'La tua casa non ha altri dispositivi adatti.',
+    saved: 'Hai salvato {{name}}',
     discard: {
       title: 'Uscire senza salvare?',
       message: 'Le modifiche andranno perse.',

@@ -1,4 +1,3 @@
-export { useEditingProblem } from './lib/useEditingProblem';
 export { useRoutineEditor } from './lib/useRoutineEditor';
 export { AccessoryPicker } from './ui/AccessoryPicker';
 export { EditorScreen } from './ui/EditorScreen';

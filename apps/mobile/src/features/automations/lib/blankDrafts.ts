@@ -10,7 +10,7 @@ import { HOUR, WEEKDAYS } from '@/domain/time';
 
 export const RULE_KINDS = ['time', 'sun', 'threshold', 'state'] as const;
 
-type RuleKind = (typeof RULE_KINDS)[number];
+export type RuleKind = (typeof RULE_KINDS)[number];
 
 /** Neither passes the schema until a device is chosen and a limit typed. */
 const BLANK_TESTS = {

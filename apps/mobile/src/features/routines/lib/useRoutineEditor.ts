@@ -7,7 +7,7 @@ import { goBack } from '@/hooks/goBack';
 import { attempt } from '@/hooks/routines/attempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useSession';
-import { ask } from '@/store/promptStore';
+import { ask, showToast } from '@/store/promptStore';
 
 /** A draft being edited. Leaving it unsaved asks first, and a failed save leaves it as it is. */
 export function useRoutineEditor<Draft extends { name: string }>(
@@ -42,8 +42,12 @@ export function useRoutineEditor<Draft extends { name: string }>(
     if (phase !== 'editing') return;
     setPhase(doing);
     const succeeded = await attempt(draft.name, work);
-    if (succeeded) void queryClient.invalidateQueries({ queryKey: [session.id, list] });
-    setPhase(succeeded ? 'done' : 'editing');
+    if (!succeeded) return setPhase('editing');
+    void queryClient.invalidateQueries({ queryKey: [session.id, list] });
+    // A long list may not show it on its first page.
+    if (doing === 'saving')
+      showToast({ text: t('scenes.editor.saved', { name: draft.name.trim() }) });
+    setPhase('done');
   }
 
   return {

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 
 import type { Automation } from '@/domain/routines/automation.typings';
-import { ListState, RoutinesScreen } from '@/features/routines';
+import { RoutinesScreen } from '@/features/routines';
 import { describeMoment, describeTriggers } from '@/hooks/format/describeRule';
 import { useAutomationListing, useSchedule } from '@/hooks/routines/useSchedule';
 import { useFormat } from '@/hooks/useFormat';
 import { useDirectory } from '@/hooks/useHome';
 import { useNow } from '@/hooks/useNow';
-import { Card } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Row';
 import { Toggle } from '@/ui/Toggle';
 
@@ -37,38 +35,24 @@ export function AutomationsScreen() {
     return `${when}\n${t('automations.next', { moment: describeMoment(next, now, format) })}`;
   }
 
-  return (
-    <RoutinesScreen list="automations">
-      {!query.data && <ListState query={query} />}
-      {query.data && automations.length === 0 && (
-        <EmptyState
-          icon="clock-outline"
-          title={t('automations.empty.title')}
-          message={t('automations.empty.message')}
+  const renderRow = (automation: Automation) => (
+    <Row
+      key={automation.id}
+      testID={`automation-${automation.id}`}
+      title={automation.name}
+      caption={describe(automation)}
+      trailing={
+        <Toggle
+          label={t('automations.enabled', { name: automation.name })}
+          value={isEnabled(automation)}
+          onChange={(enabled) => void switchTo(automation, enabled)}
         />
-      )}
-      {automations.length > 0 && (
-        <Card>
-          {automations.map((automation) => (
-            <Row
-              key={automation.id}
-              testID={`automation-${automation.id}`}
-              title={automation.name}
-              caption={describe(automation)}
-              trailing={
-                <Toggle
-                  label={t('automations.enabled', { name: automation.name })}
-                  value={isEnabled(automation)}
-                  onChange={(enabled) => void switchTo(automation, enabled)}
-                />
-              }
-              onPress={() =>
-                router.push({ pathname: '/automation', params: { id: automation.id } })
-              }
-            />
-          ))}
-        </Card>
-      )}
-    </RoutinesScreen>
+      }
+      onPress={() => router.push({ pathname: '/automation', params: { id: automation.id } })}
+    />
+  );
+
+  return (
+    <RoutinesScreen list="automations" query={query} routines={automations} renderRow={renderRow} />
   );
 }

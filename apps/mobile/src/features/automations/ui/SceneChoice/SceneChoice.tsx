@@ -1,14 +1,19 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { Scene } from '@/domain/routines/scene.typings';
 import { useFormat } from '@/hooks/useFormat';
 import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
+import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
-import { Segmented } from '@/ui/Segmented';
+import { Searchable } from '@/ui/Searchable';
 import { Sheet } from '@/ui/Sheet';
 
 import { styles } from './SceneChoice.styles';
+
+const PAGE = 40;
 
 interface SceneChoiceProps {
   /** To choose from. */
@@ -28,6 +33,19 @@ export function SceneChoice({ scenes, value, onChange }: SceneChoiceProps) {
     ...scenes.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
+  const renderChip = (option: (typeof options)[number]) => (
+    <Chip
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => {
+        onChange(option.value);
+        setIsOpen(false);
+      }}
+    />
+  );
+
   return (
     <Card style={styles.card}>
       <Row
@@ -39,15 +57,13 @@ export function SceneChoice({ scenes, value, onChange }: SceneChoiceProps) {
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <Segmented
-            label={title}
-            options={options}
-            value={value}
-            onChange={(id) => {
-              onChange(id);
-              setIsOpen(false);
-            }}
-          />
+          <Searchable label={t('scenes.search')} items={options} getWords={({ label }) => label}>
+            {(found) => (
+              <View role="radiogroup" aria-label={title} style={styles.chips}>
+                <PagedList items={found} pageSize={PAGE} renderItem={renderChip} />
+              </View>
+            )}
+          </Searchable>
         </Sheet>
       )}
     </Card>

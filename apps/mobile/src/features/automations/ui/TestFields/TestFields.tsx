@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { AccessoryInfo, Metric } from '@/domain/accessory/accessory.typings';
-import { METRICS } from '@/domain/comfort/comfortBands';
+import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
+import { findMetric } from '@/domain/comfort/comfortBands';
 import { listWatchedStates } from '@/domain/routines/accessoryTests';
 import type { StateTest, ThresholdTest } from '@/domain/routines/rule.schema';
 import { AccessoryPicker, FormProblem } from '@/features/routines';
@@ -14,10 +14,6 @@ import { Segmented } from '@/ui/Segmented';
 
 import type { FieldsProps } from '../../lib/fields.typings';
 import { TestFieldsLimit } from './-Limit';
-
-function findMetric({ kind }: AccessoryInfo): Metric | undefined {
-  return kind === 'thermostat' ? 'temp' : METRICS.find((metric) => metric === kind);
-}
 
 /** A device, and the state or reading of it that counts: as a trigger or as a condition. */
 export function TestFields({ value, isWrong, onChange }: FieldsProps<StateTest | ThresholdTest>) {

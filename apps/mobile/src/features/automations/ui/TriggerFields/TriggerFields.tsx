@@ -5,8 +5,9 @@ import { Segmented } from '@/ui/Segmented';
 import { Stepper } from '@/ui/Stepper';
 import { TimeField } from '@/ui/TimeField';
 
-import { BLANK_TRIGGERS, RULE_KINDS } from '../../lib/blankDrafts';
+import { BLANK_TRIGGERS } from '../../lib/blankDrafts';
 import type { FieldsProps } from '../../lib/fields.typings';
+import { KindChips } from '../KindChips';
 import { TestFields } from '../TestFields';
 import { WeekdayChips } from '../WeekdayChips';
 
@@ -23,15 +24,10 @@ export function TriggerFields({ value, isWrong, onChange }: FieldsProps<DraftTri
 
   return (
     <>
-      <Segmented
-        label={t('automations.editor.when')}
-        options={RULE_KINDS.map((kind) => ({
-          value: kind,
-          label: t(`automations.editor.kind.${kind}`),
-          testID: `trigger-${kind}`,
-        }))}
+      <KindChips
+        part="trigger"
         value={value.kind}
-        onChange={(kind) => kind !== value.kind && onChange(BLANK_TRIGGERS[kind])}
+        onChange={(kind) => onChange(BLANK_TRIGGERS[kind])}
       />
       <Card testID="trigger">
         {value.kind === 'time' && (
@@ -43,11 +39,7 @@ export function TriggerFields({ value, isWrong, onChange }: FieldsProps<DraftTri
               uses24Hours={uses24Hours || language === 'it'}
               onChange={(timeOfDay) => onChange({ ...value, timeOfDay })}
             />
-            <WeekdayChips
-              value={value.weekdays}
-              isWrong={isWrong}
-              onChange={(weekdays) => onChange({ ...value, weekdays })}
-            />
+            <WeekdayChips<typeof value> value={value} isWrong={isWrong} onChange={onChange} />
           </>
         )}
         {value.kind === 'sun' && (

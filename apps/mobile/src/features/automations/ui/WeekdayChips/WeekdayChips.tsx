@@ -9,10 +9,15 @@ import { Chip } from '@/ui/Chip';
 import type { FieldsProps } from '../../lib/fields.typings';
 import { styles } from './WeekdayChips.styles';
 
-export function WeekdayChips({ value, isWrong, onChange }: FieldsProps<Weekday[]>) {
+export function WeekdayChips<Rule extends { weekdays: Weekday[] }>(props: FieldsProps<Rule>) {
+  const { value, isWrong, onChange } = props;
+  const { weekdays } = value;
   const format = useFormat();
   const toggle = (toggled: Weekday) =>
-    onChange(WEEKDAYS.filter((day) => value.includes(day) !== (day === toggled)));
+    onChange({
+      ...value,
+      weekdays: WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggled)),
+    });
   return (
     <>
       <View role="group" aria-label={format.t('automations.editor.days')} style={styles.days}>
@@ -21,7 +26,7 @@ export function WeekdayChips({ value, isWrong, onChange }: FieldsProps<Weekday[]
             key={day}
             label={describeWeekday(day, format)}
             spokenLabel={describeWeekday(day, format, 'dddd')}
-            isSelected={value.includes(day)}
+            isSelected={weekdays.includes(day)}
             onPress={() => toggle(day)}
             style={styles.day}
           />

@@ -4,10 +4,13 @@ import type { AccessoryAction, AccessoryInfo } from '@/domain/accessory/accessor
 import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useSession';
 import { Button } from '@/ui/Button';
+import { PagedList } from '@/ui/PagedList';
 
 import { canBeTarget, startTarget } from '../../lib/targets';
 import { AccessoryPicker } from '../AccessoryPicker';
 import { TargetListItem } from './-Item';
+
+const PAGE = 20;
 
 interface TargetListProps {
   /** One for each accessory. */
@@ -22,29 +25,38 @@ export function TargetList({ actions, onChange }: TargetListProps) {
   const { live } = useSession();
   const [isPicking, setIsPicking] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
+  // What is added here stays in sight, however long the list was.
+  const [addedIds, setAddedIds] = useState<string[]>([]);
+  const isAdded = ({ accessoryId }: AccessoryAction) => addedIds.includes(accessoryId);
   const chosen = new Set(actions.map(({ accessoryId }) => accessoryId));
 
   function add(info: AccessoryInfo) {
     const accessory = live.get(info.id);
     if (!accessory) return;
     onChange([...actions, { accessoryId: info.id, state: startTarget(accessory) }]);
+    setAddedIds([...addedIds, info.id]);
     setOpenId(info.id);
   }
 
+  const renderTarget = (action: AccessoryAction) => (
+    <TargetListItem
+      key={action.accessoryId}
+      action={action}
+      isOpen={action.accessoryId === openId}
+      onToggle={() => setOpenId(action.accessoryId === openId ? null : action.accessoryId)}
+      onChange={(state) => onChange(actions.map((it) => (it === action ? { ...it, state } : it)))}
+      onRemove={() => onChange(actions.filter((it) => it !== action))}
+    />
+  );
+
   return (
     <>
-      {actions.map((action) => (
-        <TargetListItem
-          key={action.accessoryId}
-          action={action}
-          isOpen={action.accessoryId === openId}
-          onToggle={() => setOpenId(action.accessoryId === openId ? null : action.accessoryId)}
-          onChange={(state) =>
-            onChange(actions.map((it) => (it === action ? { ...it, state } : it)))
-          }
-          onRemove={() => onChange(actions.filter((it) => it !== action))}
-        />
-      ))}
+      <PagedList
+        items={actions.filter((it) => !isAdded(it))}
+        pageSize={PAGE}
+        renderItem={renderTarget}
+      />
+      {actions.filter(isAdded).map(renderTarget)}
       <Button
         testID="target-add"
         icon="plus"

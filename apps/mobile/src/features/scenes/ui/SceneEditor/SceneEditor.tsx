@@ -7,11 +7,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { useDirectory } from '@/hooks/useHome';
 import { useScenes } from '@/hooks/useScenes';
 import { Card } from '@/ui/Card';
+import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 
 import { RunButton } from '../RunButton';
 import { SceneEditorForm } from './-Form';
+
+const PAGE = 50;
 
 /** A new scene, a saved one, or one that can only be looked at. */
 export function SceneEditor({ id }: { id?: string }) {
@@ -36,16 +39,20 @@ export function SceneEditor({ id }: { id?: string }) {
       {scene ? <ReadOnlyNotice reason={t('scenes.notEditable')} /> : <ListState query={query} />}
       {members.length > 0 && (
         <Card>
-          {members.map((member) => {
-            const target = targets.get(member.id);
-            return (
-              <Row
-                key={member.id}
-                title={member.name}
-                caption={target && describeChange(target, format)}
-              />
-            );
-          })}
+          <PagedList
+            items={members}
+            pageSize={PAGE}
+            renderItem={(member) => {
+              const target = targets.get(member.id);
+              return (
+                <Row
+                  key={member.id}
+                  title={member.name}
+                  caption={target && describeChange(target, format)}
+                />
+              );
+            }}
+          />
         </Card>
       )}
     </Screen>

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import { useFormat } from '@/hooks/useFormat';
 import { useLink } from '@/hooks/useSession';
-import { Button } from '@/ui/Button';
+import { PagedList } from '@/ui/PagedList';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
@@ -16,15 +14,13 @@ export function PendingSuggestions() {
   const { t } = useFormat();
   const { pending, isLoading } = usePendingSuggestions();
   const isLive = useLink() === 'live';
-  const [shown, setShown] = useState(PAGE);
   return (
     <>
-      {pending.slice(0, shown).map((suggestion) => (
-        <SuggestionCard key={suggestion.id} suggestion={suggestion} />
-      ))}
-      {pending.length > shown && (
-        <Button label={t('common.expand')} onPress={() => setShown(shown + PAGE)} />
-      )}
+      <PagedList
+        items={pending}
+        pageSize={PAGE}
+        renderItem={(suggestion) => <SuggestionCard key={suggestion.id} suggestion={suggestion} />}
+      />
       {pending.length === 0 && isLoading && <Skeleton height={120} />}
       {pending.length === 0 && !isLoading && (
         <Text tone="muted">{t(isLive ? 'insights.none' : 'insights.notConnected')}</Text>

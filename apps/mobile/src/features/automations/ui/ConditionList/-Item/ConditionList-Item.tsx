@@ -7,8 +7,9 @@ import { Card } from '@/ui/Card';
 import { Segmented } from '@/ui/Segmented';
 import { TimeField } from '@/ui/TimeField';
 
-import { BLANK_CONDITIONS, RULE_KINDS } from '../../../lib/blankDrafts';
+import { BLANK_CONDITIONS } from '../../../lib/blankDrafts';
 import type { FieldsProps } from '../../../lib/fields.typings';
+import { KindChips } from '../../KindChips';
 import { TestFields } from '../../TestFields';
 import { WeekdayChips } from '../../WeekdayChips';
 import { styles } from '../ConditionList.styles';
@@ -23,14 +24,10 @@ export function ConditionListItem(props: FieldsProps<DraftCondition> & { onRemov
   const { t, uses24Hours, language } = useFormat();
   return (
     <Card testID="condition">
-      <Segmented
-        label={t('automations.editor.condition')}
-        options={RULE_KINDS.map((kind) => ({
-          value: kind,
-          label: t(`automations.editor.kind.${kind}`),
-        }))}
+      <KindChips
+        part="condition"
         value={value.kind}
-        onChange={(kind) => kind !== value.kind && onChange(BLANK_CONDITIONS[kind])}
+        onChange={(kind) => onChange(BLANK_CONDITIONS[kind])}
       />
       {value.kind === 'time' && (
         <>
@@ -45,11 +42,7 @@ export function ConditionListItem(props: FieldsProps<DraftCondition> & { onRemov
               />
             ))}
           </View>
-          <WeekdayChips
-            value={value.weekdays}
-            isWrong={isWrong}
-            onChange={(weekdays) => onChange({ ...value, weekdays })}
-          />
+          <WeekdayChips<typeof value> value={value} isWrong={isWrong} onChange={onChange} />
         </>
       )}
       {value.kind === 'sun' && (

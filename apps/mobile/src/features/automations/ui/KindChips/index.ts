@@ -1,0 +1,1 @@
+export { KindChips } from './KindChips';
