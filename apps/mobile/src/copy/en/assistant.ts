@@ -1,6 +1,6 @@
 export const assistant = {
   title: 'AI assistant',
-  status: { off: 'Off', offline: 'Offline', ready: 'Ready', pending: '{{count}} to confirm' },
+  status: { off: 'Off', offline: 'Offline', ready: 'Ready', pending: '{{count}} pending' },
   setup: {
     title: 'The assistant is off',
     message: 'Add an AI provider of your choice, and it can review your home and propose actions.',

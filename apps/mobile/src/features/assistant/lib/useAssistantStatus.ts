@@ -1,20 +1,16 @@
-import { isPending } from '@/domain/suggestions/ledger';
 import type { StatusLine } from '@/hooks/format/describeSecurity';
+import { usePendingSuggestions } from '@/features/suggestions';
 import { useAiClient } from '@/hooks/useAiClient';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
-import { useSuggestionStore } from '@/store/suggestionStore';
 
-/** Counts the AI's own proposals only, as the rules are not run until their tab is opened. */
+/** Counts what the tab lists. Without a provider it reads "Off", so the rules need not run. */
 export function useAssistantStatus(): StatusLine {
   const { t } = useFormat();
   const isSetUp = useAiClient() !== null;
   const isOnline = useIsOnline();
-  const now = useNow();
-  const count = useSuggestionStore(
-    ({ ledger }) => ledger.filter((it) => isPending(it, now)).length,
-  );
+  const count = usePendingSuggestions(isSetUp && isOnline).pending.length;
+
   if (!isSetUp) return { text: t('assistant.status.off'), tone: 'muted' };
   if (!isOnline) return { text: t('assistant.status.offline'), tone: 'muted' };
   if (count === 0) return { text: t('assistant.status.ready'), tone: 'muted' };

@@ -11,7 +11,7 @@ const isControllable = (accessory: AccessoryInfo) =>
   accessory.type !== 'sensor' && isCounted(accessory);
 
 /** The last week's use of the home, from the platform's own record. */
-export function useHabits() {
+export function useHabits(isWanted = true) {
   const { timeZone } = useHome();
   const ids = useAccessoryIds(isControllable);
   const idsKey = useMemo(() => ids.join(), [ids]);
@@ -28,6 +28,6 @@ export function useHabits() {
         usage: rankUsage(activity.filter(({ at }) => at >= span.from)),
       };
     },
-    { enabled: ids.length > 0, staleTime: 15 * MINUTE },
+    { enabled: isWanted && ids.length > 0, staleTime: 15 * MINUTE },
   );
 }

@@ -5,9 +5,9 @@ import type { SeriesKey } from '@/domain/history/history.typings';
 import { listPending } from '@/domain/suggestions/ledger';
 import { suggestForNights, suggestForRoom } from '@/domain/suggestions/rules';
 import type { Suggestion } from '@/domain/suggestions/suggestion.schema';
+import { useAutomationListing } from '@/hooks/routines/useSchedule';
 import { useAccessories } from '@/hooks/useAccessory';
-import { useAccessoryIds, useDirectory, useHomeRooms } from '@/hooks/useHome';
-import { usePlatformQuery } from '@/hooks/usePlatformQuery';
+import { useDirectory, useHomeRooms } from '@/hooks/useHome';
 import { useRoomClimates } from '@/hooks/useRoomClimate';
 import { useSeries } from '@/hooks/useSeries';
 import { useHomeSettingsStore } from '@/store/homeSettingsStore';
@@ -19,12 +19,19 @@ const isRemedy = ({ kind }: AccessoryInfo) => ['fan', 'vent', 'thermostat'].incl
 const indexById = (accessories: Accessory[]) =>
   Object.fromEntries(accessories.map((accessory) => [accessory.id, accessory]));
 
-function useRoomSuggestions() {
+function useRoomSuggestions(isWanted: boolean) {
   const { rooms } = useHomeRooms();
   const settings = useHomeSettingsStore((state) => state.rooms);
-  const indoors = useMemo(() => rooms.filter(({ drawn }) => drawn?.kind !== 'outdoor'), [rooms]);
+  const indoors = useMemo(
+    () => (isWanted ? rooms.filter(({ drawn }) => drawn?.kind !== 'outdoor') : []),
+    [isWanted, rooms],
+  );
   const climates = useRoomClimates(indoors);
-  const remedies = useAccessories(useAccessoryIds(isRemedy), indexById);
+  const remedyIds = useMemo(
+    () => indoors.flatMap(({ accessories }) => accessories.filter(isRemedy).map(({ id }) => id)),
+    [indoors],
+  );
+  const remedies = useAccessories(remedyIds, indexById);
 
   // Only a room that is humid now needs its history read.
   const humidKeys = useMemo(
@@ -51,19 +58,18 @@ function useRoomSuggestions() {
   return { found, now: span.to, isLoading };
 }
 
-/** The AI's proposals, then what the rules find. It reads history, so mount it only when shown. */
-export function usePendingSuggestions(): { pending: Suggestion[]; isLoading: boolean } {
+/** The AI's proposals, then what the rules find. The rules read history, and rest unless wanted. */
+export function usePendingSuggestions(isWanted = true): {
+  pending: Suggestion[];
+  isLoading: boolean;
+} {
   const ledger = useSuggestionStore((state) => state.ledger);
   const { byId, status } = useDirectory();
   const { byAccessoryId } = useHomeRooms();
-  const { found, now, isLoading } = useRoomSuggestions();
-  const habits = useHabits();
+  const { found, now, isLoading } = useRoomSuggestions(isWanted);
+  const habits = useHabits(isWanted);
   const nightLights = habits.data?.nightLights;
-  const { data: automations } = usePlatformQuery(
-    ['automations', 'suggestions'],
-    ({ platform }) => platform.listAutomations(),
-    { enabled: !!nightLights?.length },
-  );
+  const automations = useAutomationListing().data?.automations;
 
   const pending = useMemo(() => {
     const getRoomKey = (id: string) => byAccessoryId.get(id)?.key ?? null;
