@@ -111,6 +111,29 @@ test('a user who is no administrator is told what is missing @phone', async ({ p
 test.describe('from a page that the hub does not let edit', () => {
   test.use({ baseURL: ({ siteUrl }, use) => use(siteUrl) });
 
+  test('a scene runs, and its page says how to allow editing @phone', async ({
+    page,
+    hub,
+    allowErrors,
+  }) => {
+    allowErrors(/CORS|ERR_FAILED/);
+    await hub.rest('POST', 'config/scene/config/cosy', {
+      name: 'Cosy',
+      entities: { [LAMP]: 'on' },
+    });
+    await hub.callService('light.turn_off', LAMP);
+    await connectHub(page, hub);
+    await page.getByTestId('nav-routines').click();
+    await page.getByRole('button', { name: 'Cosy, 1 device · Read-only' }).click();
+
+    const notice = page.getByTestId('read-only').filter({ visible: true });
+    await expect(page.getByRole('heading', { name: 'Cosy' })).toBeVisible();
+    await expect(notice).toContainText('allowed CORS origins');
+    await expect(page.getByTestId('routine-save')).toHaveCount(0);
+    await page.getByRole('button', { name: 'Run Cosy' }).click();
+    await hub.waitForState(LAMP, 'on');
+  });
+
   test('the app holds the skip, and ends it two days after it was killed @phone', async ({
     page,
     hub,
