@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { loadOnDemand } from '@/ui/loadOnDemand';
 
 const AutomationEditor = loadOnDemand(
-  async () => (await import('@/features/automations')).AutomationEditor,
+  async () => (await import('@/features/routines')).AutomationEditor,
 );
 
 export default function AutomationRoute() {

@@ -1,3 +1,3 @@
 import { loadOnDemand } from '@/ui/loadOnDemand';
 
-export default loadOnDemand(async () => (await import('@/features/environment')).EnvironmentScreen);
+export default loadOnDemand(async () => (await import('@/features/insights')).EnvironmentScreen);

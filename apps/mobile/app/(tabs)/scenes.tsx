@@ -1,3 +1,3 @@
 import { loadOnDemand } from '@/ui/loadOnDemand';
 
-export default loadOnDemand(async () => (await import('@/features/scenes')).ScenesScreen);
+export default loadOnDemand(async () => (await import('@/features/routines')).ScenesScreen);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { WEATHER_CONDITIONS } from '@/domain/outlook/outlook.typings';
+import { KINDS_OF_WEATHER } from '@/domain/outlook/outlook.typings';
 
 import { createStoredStore } from './createStoredStore';
 
@@ -15,7 +15,7 @@ export const useWeatherStore = createStoredStore({
     cached: v.nullable(
       v.object({
         temperature: v.nullable(v.number()),
-        condition: v.picklist(WEATHER_CONDITIONS),
+        condition: v.picklist(KINDS_OF_WEATHER),
         fetchedAt: v.number(),
       }),
     ),

@@ -1,4 +1,4 @@
-export const WEATHER_CONDITIONS = [
+export const KINDS_OF_WEATHER = [
   'sunny',
   'clearNight',
   'partlyCloudy',
@@ -14,7 +14,7 @@ export const WEATHER_CONDITIONS = [
   'exceptional',
 ] as const;
 
-export type WeatherCondition = (typeof WEATHER_CONDITIONS)[number];
+export type WeatherCondition = (typeof KINDS_OF_WEATHER)[number];
 
 /** One of the platform's own weather feeds. */
 export interface WeatherFeed {

@@ -1,2 +1,3 @@
-export { InsightsFrame } from './ui/InsightsFrame';
+export { ChatScreen } from './ui/ChatScreen';
+export { EnvironmentScreen } from './ui/EnvironmentScreen';
 export { InsightsScreen } from './ui/InsightsScreen';

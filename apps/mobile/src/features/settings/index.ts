@@ -1,1 +1,1 @@
-export { SettingsScreen } from './ui/SettingsScreen';
+export { PreferencesScreen } from './ui/PreferencesScreen';

@@ -1,2 +1,0 @@
-export { AutomationEditor } from './ui/AutomationEditor';
-export { AutomationsScreen } from './ui/AutomationsScreen';

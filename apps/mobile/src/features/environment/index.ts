@@ -1,1 +1,0 @@
-export { EnvironmentScreen } from './ui/EnvironmentScreen';

@@ -1,2 +1,0 @@
-export { SceneEditor } from './ui/SceneEditor';
-export { ScenesScreen } from './ui/ScenesScreen';
