@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -16,14 +16,19 @@ function Waiting() {
   );
 }
 
-/** A screen whose code a browser fetches when it first opens, so that the map starts sooner. */
+/**
+ * A screen whose code a browser fetches when it first opens, so that the map starts sooner.
+ * Suspense would hold the spinner for 300 ms at least.
+ */
 export function loadOnDemand<Props extends object>(load: () => Promise<ComponentType<Props>>) {
-  const Screen = lazy(async () => ({ default: await load() }));
+  let known: { Screen: ComponentType<Props> } | null = null;
+  const loadOnce = async () => (known ??= { Screen: await load() });
   return function OnDemand(props: Props) {
-    return (
-      <Suspense fallback={<Waiting />}>
-        <Screen {...props} />
-      </Suspense>
-    );
+    const [loaded, setLoaded] = useState(known);
+    const [failure, setFailure] = useState<unknown>(null);
+    useEffect(() => void loadOnce().then(setLoaded, setFailure), []);
+    // The error boundary offers to try again.
+    if (failure) throw failure;
+    return loaded ? <loaded.Screen {...props} /> : <Waiting />;
   };
 }
