@@ -59,7 +59,8 @@ export function createFormat(settings: FormatSettings): Format {
   const { language, unit, timeZone } = settings;
   const t = rememberTexts(i18n.getFixedT(language));
   const numberFormats: Intl.NumberFormat[] = [];
-  const timePattern = settings.uses24Hours || language === 'it' ? 'HH:mm' : 'h:mm A';
+  const uses24Hours = settings.uses24Hours || language === 'it';
+  const timePattern = uses24Hours ? 'HH:mm' : 'h:mm A';
 
   function number(value: number, decimals = 0) {
     const format = (numberFormats[decimals] ??= new Intl.NumberFormat(language, {
@@ -84,6 +85,7 @@ export function createFormat(settings: FormatSettings): Format {
 
   return {
     ...settings,
+    uses24Hours,
     t,
     number,
     percent,
