@@ -81,8 +81,12 @@ export function createQueries(
       config: home.configs[`automation/${states.find(entity_id)?.attributes.id}`] ?? {},
     }),
     'trace/list': () => [],
+    // Asked for no entity, a hub gives every one's rows. Only lights have any here.
     'logbook/get_events': (query) =>
-      findAll(query.entity_ids)
+      (query.entity_ids
+        ? findAll(query.entity_ids)
+        : states.list().filter(({ entity_id }) => entity_id.startsWith('light.'))
+      )
         .flatMap((entity) => listLogbookRows(entity, query))
         .sort((a, b) => a.when - b.when),
     'history/history_during_period': (query) =>
