@@ -10,6 +10,8 @@ import type { Format } from './format/createFormat';
 export interface Directory extends PlatformRooms {
   /** Until it is `ready`, the lists are empty. */
   status: 'loading' | 'ready' | 'failed';
+  /** How many accessories a home has that `failed` for having too many. */
+  refusedCount?: number;
   /** Every accessory on offer. */
   accessories: AccessoryInfo[];
   /** The same, by id. */

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 
 import type { Home } from '@/domain/home/home.typings';
@@ -12,12 +13,11 @@ import {
 } from '@/hooks/homeModel';
 import { usePlan } from '@/hooks/useHome';
 import { useLanguage } from '@/hooks/useLanguage';
-import { usePlatformQuery } from '@/hooks/usePlatformQuery';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useLink, useSession } from '@/hooks/useSession';
 import { useHomeInfoStore } from '@/store/homeStore';
 
-import { readDirectory } from './readDirectory';
+import { getDirectoryQuery, NO_LISTS } from './directoryQuery';
 
 function useKnownHome(): Home {
   const { homeId } = useSession();
@@ -38,13 +38,14 @@ function useKnownHome(): Home {
 }
 
 function useDirectoryQuery(): Directory {
-  const { data, isError } = usePlatformQuery(['directory'], readDirectory, { staleTime: Infinity });
-  const hasFailed = isError && !data;
+  const enabled = useLink() === 'live';
+  const { data, isError } = useQuery({ ...getDirectoryQuery(useSession()), enabled });
+  const hasFailed = data ? data.refusedCount !== undefined : isError;
   return useMemo(() => {
-    const lists = data ?? { floors: [], rooms: [], accessories: [] };
+    const lists = data ?? NO_LISTS;
     const byId = new Map(lists.accessories.map((accessory) => [accessory.id, accessory]));
-    const unready = hasFailed ? 'failed' : 'loading';
-    return { ...lists, byId, status: data ? 'ready' : unready };
+    const status = data ? 'ready' : 'loading';
+    return { ...lists, byId, status: hasFailed ? 'failed' : status };
   }, [data, hasFailed]);
 }
 

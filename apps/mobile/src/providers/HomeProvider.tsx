@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { DEMO_HOME_ID } from '@/domain/platform/demo.typings';
@@ -7,7 +7,9 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { useHubsStore } from '@/store/connectionStore';
 import { clearPrompts } from '@/store/promptStore';
+import { Later } from '@/ui/Later';
 
+import { getDirectoryQuery } from './directoryQuery';
 import { HomeModelProvider } from './HomeModelProvider';
 import { InsightsLifecycle } from './lifecycle/InsightsLifecycle';
 import { LinkLifecycle } from './lifecycle/LinkLifecycle';
@@ -21,6 +23,17 @@ interface HomeProviderProps {
   fallback: ReactNode;
   /** Shown inside an open home. */
   children: ReactNode;
+}
+
+/** A hub at hand answers within this. The saved plan waits no longer for one that does not. */
+const FIRST_ANSWER_MS = 400;
+
+/** Drawing the map once, with its devices, is quicker than drawing it bare and then again. */
+function waitForDevices(queryClient: QueryClient, session: Session) {
+  return Promise.race([
+    queryClient.prefetchQuery(getDirectoryQuery(session)),
+    new Promise((resolve) => setTimeout(resolve, FIRST_ANSWER_MS)),
+  ]);
 }
 
 /** Opens the selected home, and closes it when another is selected. */
@@ -38,7 +51,10 @@ export function HomeProvider({ fallback, children }: HomeProviderProps) {
     if (!selected) return;
     let isWanted = true;
     const opening = openHome(services, selected.homeId, homeLanguage);
-    opening.then((session) => isWanted && setOpened({ selected, session }), setFailure);
+    opening.then(async (session) => {
+      if (isWanted && session) await waitForDevices(queryClient, session);
+      if (isWanted) setOpened({ selected, session });
+    }, setFailure);
     return () => {
       isWanted = false;
       clearPrompts();
@@ -58,10 +74,12 @@ export function HomeProvider({ fallback, children }: HomeProviderProps) {
     <SessionContext value={opened.session}>
       <HomeModelProvider>
         <LinkLifecycle />
-        <PlacementLifecycle />
-        <SamplerLifecycle />
-        <RoutinesLifecycle />
-        <InsightsLifecycle />
+        <Later>
+          <PlacementLifecycle />
+          <SamplerLifecycle />
+          <RoutinesLifecycle />
+          <InsightsLifecycle />
+        </Later>
         {children}
       </HomeModelProvider>
     </SessionContext>

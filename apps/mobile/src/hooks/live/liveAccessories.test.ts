@@ -30,6 +30,17 @@ test('a lone change shows at once, a storm in a few batches, and neither wakes a
   expect(onB).not.toHaveBeenCalled();
 });
 
+test('a meter that never stops chattering holds a lamp back by 100 ms at most', () => {
+  const { live } = watch();
+  for (let step = 1; step <= 100; step++) {
+    jest.advanceTimersByTime(70);
+    live.receive(lamp('a', step));
+  }
+  live.receive(lamp('b', 55));
+  jest.advanceTimersByTime(100);
+  expect(live.get('b')?.state.brightness).toBe(55);
+});
+
 test('nothing is known while the link is down, and all is on its return', () => {
   const { live } = watch();
   live.setLinked(false);

@@ -28,8 +28,8 @@ export class LiveAccessories {
   private readonly waiting = new Set<string>();
   private readonly devices = new ListenerIndex();
   private readonly summaries = new ListenerIndex();
-  private readonly devicePacer = new Pacer(() => this.publishWaiting(), 100, 350);
-  private readonly summaryPacer = new Pacer(() => this.summaries.flush(), 100, 750);
+  private readonly devicePacer = new Pacer((changes) => this.publishWaiting(changes), 750);
+  private readonly summaryPacer = new Pacer(() => this.summaries.flush(), 1500);
   private isLinked = false;
 
   /** As screens show it. While the link is down, nothing is known. */
@@ -88,9 +88,9 @@ export class LiveAccessories {
     this.summaryPacer.stop();
   }
 
-  private publishWaiting(): void {
+  private publishWaiting(changes: number): void {
     this.publish([...this.waiting]);
-    this.summaryPacer.request();
+    this.summaryPacer.request(changes);
   }
 
   private publish(ids: Iterable<string>): void {

@@ -1,24 +1,31 @@
-/** Runs a job at once after a quiet spell, and otherwise ever less often while requests keep coming. */
+const SHORTEST_GAP_MS = 100;
+/** At this many changes a second, the gap reaches its longest. */
+const FLOOD_PER_SECOND = 150;
+
+/**
+ * Runs a job at once after a quiet spell, and otherwise in batches. Only a lasting flood spreads
+ * them far apart, so neither a chatty meter nor one scene holds a lamp back.
+ */
 export class Pacer {
   private timer: ReturnType<typeof setTimeout> | null = null;
-  private isWanted = false;
+  private changes = 0;
 
   constructor(
-    private readonly job: () => void,
-    private readonly firstGapMs: number,
+    /** Is told how many changes it covers. */
+    private readonly job: (changes: number) => void,
     private readonly longestGapMs: number,
   ) {}
 
-  request(): void {
-    this.isWanted = true;
-    if (this.timer === null) this.run(this.firstGapMs);
+  request(changes = 1): void {
+    this.changes += changes;
+    if (this.timer === null) this.run(0);
   }
 
   /** Runs it after this delay, whatever the pace was. */
   requestIn(delayMs: number): void {
     this.stop();
-    this.isWanted = true;
-    this.timer = setTimeout(() => this.run(this.firstGapMs), delayMs);
+    this.changes += 1;
+    this.timer = setTimeout(() => this.run(0), delayMs);
   }
 
   stop(): void {
@@ -26,11 +33,14 @@ export class Pacer {
     this.timer = null;
   }
 
-  private run(gapMs: number): void {
+  private run(lastGapMs: number): void {
+    const { changes } = this;
     this.timer = null;
-    if (!this.isWanted) return;
-    this.isWanted = false;
-    this.timer = setTimeout(() => this.run(Math.min(gapMs * 2, this.longestGapMs)), gapMs);
-    this.job();
+    this.changes = 0;
+    if (changes === 0) return;
+    const flood = Math.min(1, (1000 * changes) / lastGapMs / FLOOD_PER_SECOND);
+    const gapMs = Math.max(SHORTEST_GAP_MS, Math.min(2 * lastGapMs, flood * this.longestGapMs));
+    this.timer = setTimeout(() => this.run(gapMs), gapMs);
+    this.job(changes);
   }
 }

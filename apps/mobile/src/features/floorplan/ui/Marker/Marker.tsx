@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { togglesOnTap } from '@/domain/accessory/accessoryRules';
-import { METRICS, readMetric } from '@/domain/comfort/comfortBands';
+import { findMetric, readMetric } from '@/domain/comfort/comfortBands';
 import type { Format } from '@/hooks/format/createFormat';
 import { describeState } from '@/hooks/format/describeState';
 import type { LiveAccessory } from '@/hooks/live/liveAccessories';
@@ -15,9 +15,9 @@ import type { MarkerPlace } from '../../lib/marker.typings';
 import { useShownAccessory } from '../../lib/useShownAccessory';
 import { MARKER_SIZE, styles } from './Marker.styles';
 
-function getValue({ kind, state }: LiveAccessory, format: Format): string | undefined {
-  const metric = kind === 'thermostat' ? 'temp' : METRICS.find((own) => own === kind);
-  const value = metric && readMetric(state, metric);
+function getValue(accessory: LiveAccessory, format: Format): string | undefined {
+  const metric = findMetric(accessory);
+  const value = metric && readMetric(accessory.state, metric);
   if (!metric || value === undefined) return undefined;
   return metric === 'temp' ? format.degrees(value, 0) : format.shortReading(metric, value);
 }

@@ -1,2 +1,2 @@
 export { Marker } from './Marker';
-export { MARKER_SIZE, styles as markerStyles } from './Marker.styles';
+export { styles as markerStyles } from './Marker.styles';

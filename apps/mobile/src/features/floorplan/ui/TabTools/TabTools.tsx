@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { FloorInView } from '@/hooks/useFloorInView';
 import { useMapFocusStore } from '@/store/mapStore';
+import { Later } from '@/ui/Later';
 
 import { TabToolsControls } from './-Controls';
 import { TabToolsEnvironment } from './-Environment';
@@ -13,9 +14,12 @@ export function TabTools({ floor }: { floor: FloorInView }) {
   const tab = useMapFocusStore((state) => state.tab);
   return (
     <View style={styles.line}>
-      {tab === 'controls' && <TabToolsControls floor={floor} />}
-      {tab === 'environment' && <TabToolsEnvironment />}
-      {tab === 'security' && <TabToolsSecurity />}
+      <Later>
+        {' '}
+        {tab === 'controls' && <TabToolsControls floor={floor} />}
+        {tab === 'environment' && <TabToolsEnvironment />}
+        {tab === 'security' && <TabToolsSecurity />}
+      </Later>{' '}
     </View>
   );
 }

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { TimeSpan } from '@/domain/history/history.typings';
 import { isWithin, SECOND } from '@/domain/time';
 import { describeDay } from '@/hooks/format/describeRule';
 import { usePalette } from '@/theme';
+import { Later } from '@/ui/Later';
 
 import { toPoints } from '../../lib/ribbonScale';
 import { useRibbon } from '../../lib/useRibbon';
@@ -15,8 +16,7 @@ import { DayRibbonMarker } from './-Marker';
 import { DayRibbonWindow } from './-Window';
 import { styles } from './DayRibbon.styles';
 
-/** Yesterday to three days from now: what ran, what will, the sun, the calendar and each command. */
-export function DayRibbon() {
+function Moments() {
   const palette = usePalette();
   const { now, span, days, events, markers, wording, onCondition } = useRibbon();
   const { format } = wording;
@@ -61,3 +61,12 @@ export function DayRibbon() {
     </View>
   );
 }
+
+/** Yesterday to three days from now: what ran, what will, the sun, the calendar and each command. */
+export const DayRibbon = memo(function DayRibbon() {
+  return (
+    <Later fallback={<View style={styles.ribbon} />}>
+      <Moments />
+    </Later>
+  );
+});

@@ -11,7 +11,7 @@ const LOOPBACK_URL = /^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|$)/;
 const FAILURE_RANK = ['notAllowed', 'mixedContent', 'notAHub', 'unreachable'];
 
 /** The socket failed at once, which does not tell an empty address from another server. */
-export class SocketRefused extends PlatformError {
+class SocketRefused extends PlatformError {
   constructor(readonly url: string) {
     super('unreachable');
   }

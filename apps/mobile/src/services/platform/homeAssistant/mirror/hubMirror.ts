@@ -8,6 +8,7 @@ import { isMappedDomain } from '../mappers';
 import { isSame } from '../wireValues';
 import { buildDirectory, type Directory } from './directory';
 import { createEntityStates, getDomain, type EntityChange } from './entityStates';
+import { createFloodGate } from './floodGate';
 import { listsTheSame } from './homeLists';
 import {
   fetchRegistries,
@@ -86,9 +87,11 @@ export function createHubMirror({ onAccessory, onTopic }: MirrorListeners) {
 
   function followStates(over: Session): Promise<void> {
     return new Promise((resolve, reject) => {
+      const changes = createFloodGate(states.takeChanges);
+      void over.ended.then(changes.close);
       let hasSnapshot = false;
       const take = (event: unknown) => {
-        if (hasSnapshot) return states.takeChanges(event);
+        if (hasSnapshot) return changes.pass(event);
         hasSnapshot = true;
         states.takeSnapshot(event, !directory);
         resolve();

@@ -7,6 +7,7 @@ import { useHomeRooms } from '@/hooks/useHome';
 import { useRoomClimates } from '@/hooks/useRoomClimate';
 import { useMapStore } from '@/store/mapStore';
 import { COMFORT_COLORS, PLAN_COLORS, useScheme } from '@/theme';
+import { Later } from '@/ui/Later';
 import { PlanFloors, PlanFurniture } from '@/ui/PlanDrawing';
 import { ViewportSvg, type Frame } from '@/ui/Viewport';
 
@@ -48,7 +49,9 @@ export const FloorMapGround = memo(function FloorMapGround(props: FloorMapGround
     <ViewportSvg frame={frame}>
       {isTinted ? <TintedFloors floor={floor} /> : <PlanFloors floor={floor} colors={colors} />}
       {!isTinted && frame.scale >= FURNITURE_SCALE && (
-        <PlanFurniture floor={floor} colors={colors} />
+        <Later>
+          <PlanFurniture floor={floor} colors={colors} />
+        </Later>
       )}
     </ViewportSvg>
   );

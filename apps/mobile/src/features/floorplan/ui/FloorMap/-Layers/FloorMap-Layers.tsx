@@ -7,6 +7,7 @@ import { SuggestionPins } from '@/features/suggestions';
 import type { FloorInView } from '@/hooks/useFloorInView';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
+import { Later } from '@/ui/Later';
 import { toLayer, type Frame } from '@/ui/Viewport';
 
 import type { MarkerSpot } from '../../../lib/clusterMarkers';
@@ -40,14 +41,17 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
   return (
     <>
       <FloorMapGround frame={frame} floor={geometry} isTinted={tab === 'environment'} />
-      {isEvening &&
-        (tab === 'controls' || tab === 'ai') &&
-        rooms.map((shape) => {
-          const own = placedIn.get(shape.room.id);
-          return (
-            own && <RoomGlow key={shape.room.id} frame={frame} shape={shape} placements={own} />
-          );
-        })}
+      <Later>
+        {' '}
+        {isEvening &&
+          (tab === 'controls' || tab === 'ai') &&
+          rooms.map((shape) => {
+            const own = placedIn.get(shape.room.id);
+            return (
+              own && <RoomGlow key={shape.room.id} frame={frame} shape={shape} placements={own} />
+            );
+          })}
+      </Later>
       <FloorMapWalls frame={frame} floor={geometry} openShape={openShape} />
       {rooms.map((shape) => {
         const room = byDrawnId.get(shape.room.id);

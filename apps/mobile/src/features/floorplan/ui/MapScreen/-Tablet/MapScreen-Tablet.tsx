@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DayRibbon } from '@/features/ribbon';
 import { AlertBanner } from '@/features/shell';
 import { SchemeContext, SPACE } from '@/theme';
+import { Later } from '@/ui/Later';
 import { SidePanel } from '@/ui/SidePanel';
 import { WhileInFront } from '@/ui/WhileInFront';
 
@@ -80,21 +81,23 @@ export function MapScreenTablet({ view }: { view: MapView }) {
             </ScrollView>
           </WhileInFront>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled">
-            {isShort ? (
-              <View style={[styles.dock, styles.sideDock]}>
-                <MapTabs />
-                <TabTools floor={floor} />
-                <DayRibbon />
-              </View>
-            ) : (
-              <View style={styles.sideTitle}>
-                <MapTitle />
-                <PlaceNewButton />
-              </View>
-            )}
-            <TabPanel floor={floor} />
-          </ScrollView>
+          <Later>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              {isShort ? (
+                <View style={[styles.dock, styles.sideDock]}>
+                  <MapTabs />
+                  <TabTools floor={floor} />
+                  <DayRibbon />
+                </View>
+              ) : (
+                <View style={styles.sideTitle}>
+                  <MapTitle />
+                  <PlaceNewButton />
+                </View>
+              )}
+              <TabPanel floor={floor} />
+            </ScrollView>
+          </Later>
         )}
       </SidePanel>
     </View>

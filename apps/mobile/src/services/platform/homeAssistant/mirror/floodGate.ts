@@ -1,0 +1,31 @@
+const WINDOW_MS = 100;
+const MOST_AT_ONCE = 8;
+
+/**
+ * Passes messages on as they come, and in a flood a window's worth together, in order. Reading
+ * twenty in one go costs far less than waking up to read each.
+ */
+export function createFloodGate<Message>(take: (message: Message) => void) {
+  let held: Message[] = [];
+  let count = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function release() {
+    const due = held;
+    const isFlooded = due.length > MOST_AT_ONCE;
+    held = [];
+    count = isFlooded ? MOST_AT_ONCE : 0;
+    timer = isFlooded ? setTimeout(release, WINDOW_MS) : undefined;
+    due.forEach((message) => take(message));
+  }
+
+  return {
+    pass(message: Message) {
+      timer ??= setTimeout(release, WINDOW_MS);
+      if (++count > MOST_AT_ONCE) held.push(message);
+      else take(message);
+    },
+    /** Drops what is held. */
+    close: () => clearTimeout(timer),
+  };
+}
