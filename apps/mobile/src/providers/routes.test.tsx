@@ -19,7 +19,7 @@ async function layOut() {
   for (let depth = 0; depth < 3; depth++) {
     await act(() => jest.advanceTimersByTimeAsync(300));
     const measured = screen.UNSAFE_root.findAll(
-      ({ type, props }) => typeof type === 'string' && props.onLayout,
+      ({ type, props }) => typeof type === 'string' && !/Text/.test(type) && props.onLayout,
     );
     for (const view of measured) {
       const height = StyleSheet.flatten(view.props.style)?.flex ? 780 : 100;
