@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
@@ -16,14 +16,16 @@ interface PagedListProps<Item> {
 export function PagedList<Item>({ items, pageSize, renderItem }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(pageSize);
+  // About a screenful comes with the first frame, and the rest of the page after it.
+  const drawn = useDeferredValue(shown, Math.ceil(pageSize / 3));
   return (
     <>
-      {items.slice(0, shown).map((item) => renderItem(item))}
-      {items.length > shown && (
+      {items.slice(0, drawn).map((item) => renderItem(item))}
+      {drawn >= pageSize && items.length > drawn && (
         <Button
           testID="show-more"
           variant="text"
-          label={`${t('common.expand')} (${items.length - shown})`}
+          label={`${t('common.expand')} (${items.length - drawn})`}
           onPress={() => setShown(shown + pageSize)}
         />
       )}

@@ -1,9 +1,5 @@
 import { isProtected, letsPeopleIn } from '@/domain/accessory/accessoryRules';
-import {
-  automationDraftSchema,
-  listWrongFields,
-  type AutomationDraft,
-} from '@/domain/routines/rule.schema';
+import type { AutomationDraft } from '@/domain/routines/rule.schema';
 import { askToWrite } from '@/hooks/routines/attempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useDirectory } from '@/hooks/useHome';
@@ -44,7 +40,6 @@ export function useAutomationEditor(first: AutomationDraft) {
   return {
     editor,
     scenes,
-    wrongFields: listWrongFields(automationDraftSchema, draft),
     async save() {
       if (!(await askAboutGuarded()) || !(await askToWrite(session, 'edit'))) return;
       await editor.save(() =>

@@ -3,16 +3,23 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
+import {
+  automationDraftSchema,
+  listWrongFields,
+  sceneDraftSchema,
+} from '@/domain/routines/rule.schema';
 import { goBack } from '@/hooks/goBack';
 import { attempt } from '@/hooks/routines/attempt';
 import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useSession';
 import { ask, showToast } from '@/store/promptStore';
 
+const SCHEMAS = { scenes: sceneDraftSchema, automations: automationDraftSchema };
+
 /** A draft being edited. Leaving it unsaved asks first, and a failed save leaves it as it is. */
 export function useRoutineEditor<Draft extends { name: string }>(
   first: Draft,
-  list: 'scenes' | 'automations',
+  list: keyof typeof SCHEMAS,
 ) {
   const { t } = useFormat();
   const session = useSession();
@@ -29,7 +36,8 @@ export function useRoutineEditor<Draft extends { name: string }>(
       message: t('scenes.editor.discard.message'),
       confirmLabel: t('scenes.editor.discard.confirm'),
     });
-  const isUnsaved = phase !== 'done' && JSON.stringify(draft) !== JSON.stringify(opened);
+  const isUnsaved =
+    phase !== 'done' && draft !== opened && JSON.stringify(draft) !== JSON.stringify(opened);
 
   usePreventRemove(isUnsaved, ({ data }) => {
     void askToLeave().then((answer) => answer && navigation.dispatch(data.action));
@@ -55,8 +63,12 @@ export function useRoutineEditor<Draft extends { name: string }>(
     phase,
     isUnsaved,
     /** What is missing shows only after a first try at saving. */
-    isChecked,
-    check: () => setIsChecked(true),
+    wrongFields: isChecked ? listWrongFields(SCHEMAS[list], draft) : [],
+    /** Whether it can be saved. */
+    check() {
+      setIsChecked(true);
+      return listWrongFields(SCHEMAS[list], draft).length === 0;
+    },
     edit: (change: Partial<Draft>) => setDraft((before) => ({ ...before, ...change })),
     leave: async () => (!isUnsaved || (await askToLeave())) && setPhase('done'),
     save: (work: () => Promise<unknown>) => finish('saving', work),

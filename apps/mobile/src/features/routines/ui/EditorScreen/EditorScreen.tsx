@@ -17,9 +17,7 @@ interface EditorScreenProps {
   title: string;
   /** Holds the draft. */
   editor: RoutineEditor;
-  /** The draft's fields that do not pass. */
-  wrongFields: string[];
-  /** Called only when there are none. */
+  /** Called only for a draft that passes its check. */
   onSave(): void;
   /** Left out for something new. */
   onDelete?(): void;
@@ -32,15 +30,14 @@ interface EditorScreenProps {
 export function EditorScreen({
   title,
   editor,
-  wrongFields,
   onSave,
   onDelete,
   action,
   children,
 }: EditorScreenProps) {
   const { t } = useFormat();
-  const { draft, phase, isChecked } = editor;
-  const isNameWrong = isChecked && wrongFields.includes('name');
+  const { draft, phase, wrongFields } = editor;
+  const isNameWrong = wrongFields.includes('name');
   return (
     <Screen
       testID="routine-editor"
@@ -59,15 +56,13 @@ export function EditorScreen({
       />
       {children}
       <View style={styles.buttons}>
-        {isChecked && wrongFields.length > 0 && (
-          <FormProblem text={t('automations.editor.incomplete')} />
-        )}
+        {wrongFields.length > 0 && <FormProblem text={t('automations.editor.incomplete')} />}
         <Button
           testID="routine-save"
           variant="filled"
           label={t('common.save')}
           isBusy={phase === 'saving'}
-          onPress={wrongFields.length > 0 ? editor.check : onSave}
+          onPress={() => editor.check() && onSave()}
         />
         {onDelete && (
           <Button

@@ -14,7 +14,7 @@ import { WeekdayChips } from '../WeekdayChips';
 const OFFSET_STEP_MIN = 15;
 
 export function TriggerFields({ value, isWrong, onChange }: FieldsProps<DraftTrigger>) {
-  const { t, uses24Hours, language } = useFormat();
+  const { t, uses24Hours } = useFormat();
 
   function describeOffset(minutes: number) {
     if (minutes === 0) return t('automations.editor.onTime');
@@ -36,7 +36,7 @@ export function TriggerFields({ value, isWrong, onChange }: FieldsProps<DraftTri
               testID="trigger-at"
               label={t('automations.editor.time')}
               value={value.timeOfDay}
-              uses24Hours={uses24Hours || language === 'it'}
+              uses24Hours={uses24Hours}
               onChange={(timeOfDay) => onChange({ ...value, timeOfDay })}
             />
             <WeekdayChips<typeof value> value={value} isWrong={isWrong} onChange={onChange} />

@@ -3,6 +3,7 @@ import { PlanFileSection } from '@/features/planFile';
 import { CalendarSection, LocationSection } from '@/features/whereabouts';
 import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useSession';
+import { Later } from '@/ui/Later';
 import { Screen } from '@/ui/Screen';
 
 import { AiSection } from '../AiSection';
@@ -19,12 +20,14 @@ export function PreferencesScreen() {
       <ConnectionSection />
       <LanguageSection />
       <AiSection />
-      <CalendarSection />
-      <LocationSection />
-      <WeatherSection />
-      <RestSection />
-      <PlanFileSection />
-      {demo && <DemoSection demo={demo} />}
+      <Later>
+        <CalendarSection />
+        <LocationSection />
+        <WeatherSection />
+        <RestSection />
+        <PlanFileSection />
+        {demo && <DemoSection demo={demo} />}
+      </Later>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { styles } from './RestSection.styles';
 const IDLE_MINUTES = [1, 2, 5, 10, 30, null];
 
 export function RestSection() {
-  const { t, uses24Hours, language } = useFormat();
+  const { t, uses24Hours } = useFormat();
   const settings = useRestStore();
   return (
     <Section title={t('rest.settings.title')} caption={t('rest.settings.caption')}>
@@ -38,7 +38,7 @@ export function RestSection() {
               testID={`rest-${edge}`}
               label={t(`rest.settings.${edge}`)}
               value={settings[edge]}
-              uses24Hours={uses24Hours || language === 'it'}
+              uses24Hours={uses24Hours}
               onChange={(time) => void useRestStore.save({ [edge]: time })}
             />
           ))}

@@ -12,16 +12,15 @@ import { TriggerFields } from '../../TriggerFields';
 
 export function AutomationEditorForm({ first }: { first: AutomationDraft }) {
   const { t } = useFormat();
-  const { editor, scenes, wrongFields, save, remove } = useAutomationEditor(first);
+  const { editor, scenes, save, remove } = useAutomationEditor(first);
   const { draft, edit } = editor;
   const { id } = draft;
-  const isWrong = (path: string) => editor.isChecked && wrongFields.includes(path);
+  const isWrong = (path: string) => editor.wrongFields.includes(path);
 
   return (
     <EditorScreen
       title={t(id === null ? 'automations.add' : 'automations.edit')}
       editor={editor}
-      wrongFields={wrongFields}
       onSave={() => void save()}
       onDelete={id === null ? undefined : () => void remove(id)}
     >

@@ -21,7 +21,7 @@ const ENDS = [
 
 export function ConditionListItem(props: FieldsProps<DraftCondition> & { onRemove(): void }) {
   const { value, isWrong, onChange, onRemove } = props;
-  const { t, uses24Hours, language } = useFormat();
+  const { t, uses24Hours } = useFormat();
   return (
     <Card testID="condition">
       <KindChips
@@ -37,7 +37,7 @@ export function ConditionListItem(props: FieldsProps<DraftCondition> & { onRemov
                 key={field}
                 label={t(`automations.editor.${word}`)}
                 value={value[field]}
-                uses24Hours={uses24Hours || language === 'it'}
+                uses24Hours={uses24Hours}
                 onChange={(time) => onChange({ ...value, [field]: time })}
               />
             ))}

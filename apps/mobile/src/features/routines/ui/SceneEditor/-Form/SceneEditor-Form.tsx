@@ -1,4 +1,3 @@
-import { listWrongFields, sceneDraftSchema } from '@/domain/routines/rule.schema';
 import type { Scene, SceneDraft } from '@/domain/routines/scene.typings';
 import { useAutomationListing } from '@/hooks/routines/useSchedule';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,8 +18,7 @@ export function SceneEditorForm({ scene }: { scene?: Scene }) {
     { id: scene?.id ?? null, name: scene?.name ?? '', actions: scene?.actions ?? [] },
     'scenes',
   );
-  const { draft, isChecked, isUnsaved } = editor;
-  const wrongFields = listWrongFields(sceneDraftSchema, draft);
+  const { draft, wrongFields, isUnsaved } = editor;
 
   function remove({ id }: Scene) {
     const names = automations
@@ -36,7 +34,6 @@ export function SceneEditorForm({ scene }: { scene?: Scene }) {
     <EditorScreen
       title={t(scene ? 'scenes.edit' : 'scenes.add')}
       editor={editor}
-      wrongFields={wrongFields}
       // The saved scene would not do what the screen shows.
       action={scene && !isUnsaved && <RunButton scene={scene} />}
       onSave={() =>
@@ -46,9 +43,7 @@ export function SceneEditorForm({ scene }: { scene?: Scene }) {
     >
       <Section title={t('scenes.editor.devices')} caption={t('scenes.editor.devicesCaption')}>
         <TargetList actions={draft.actions} onChange={(actions) => editor.edit({ actions })} />
-        {isChecked && wrongFields.includes('actions') && (
-          <FormProblem text={t('scenes.editor.noDevices')} />
-        )}
+        {wrongFields.includes('actions') && <FormProblem text={t('scenes.editor.noDevices')} />}
       </Section>
     </EditorScreen>
   );
