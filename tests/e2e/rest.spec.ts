@@ -63,10 +63,18 @@ test('the waking tap, double tap, long press or swipe never reaches the map', as
     await finger.moveBy({ x: 0, y: -80 });
     await finger.release();
   };
+  // On a stopped clock, so that a slow machine cannot draw it out into two single taps.
+  const doubleTap = async () => {
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+    await page.mouse.click(overButton.x, overButton.y);
+    await page.clock.runFor(200);
+    await page.mouse.click(overButton.x, overButton.y);
+    await page.clock.resume();
+  };
   const gestures = [
     () => tap(page, overButton),
     () => longPress(page, overButton),
-    () => page.mouse.dblclick(overButton.x, overButton.y),
+    doubleTap,
     swipe,
   ];
   for (const wake of gestures) {
