@@ -6,7 +6,17 @@ import { edgesOf, meanWidth, ringsOf } from './polygon';
 import { cut, overlap, regionOfRings, regionOfShapes, toRing, toShapes, unite } from './region';
 import type { Region } from './region';
 import { openingCut } from './snapOpenings';
-import { add, advance, direction, distance, dot, negate, turnRight } from './vector';
+import {
+  add,
+  advance,
+  cross,
+  direction,
+  distance,
+  dot,
+  negate,
+  subtract,
+  turnRight,
+} from './vector';
 import { enclose, OUTER_WALL_M } from './walls';
 
 /** Claims reach this far past a wall's faces, so that rounding leaves no film standing. */
@@ -23,6 +33,12 @@ function mitre(p: Point, q: Point): Point {
   const sum = add(p, q);
   const scale = 1 / Math.max(1 + dot(p, q), 0.1);
   return { x: sum.x * scale, y: sum.y * scale };
+}
+
+function isConvex(ring: Point[]): boolean {
+  const sides = edgesOf(ring).map(({ a, b }) => subtract(b, a));
+  const turns = sides.map((side, index) => cross(side, sides[(index + 1) % sides.length]!));
+  return turns.every((turn) => turn > 0) || turns.every((turn) => turn < 0);
 }
 
 /** One mitred strip behind each edge of the building's outline, longest first. */
@@ -95,13 +111,12 @@ function computePieces(floor: FloorGeometry): WallPiece[] {
     })),
     ...claimOuterRuns(floor.footprint),
   ];
-  const ranked = claims.map((claim, rank) => ({
-    ...claim,
-    rank,
-    box: boundsOf(claim.ring),
+  const ranked = claims.map((claim, rank) => {
+    const drawn = regionOfRings([claim.ring]);
     // The strip behind a very short edge folds over itself.
-    region: unite(regionOfRings([claim.ring])),
-  }));
+    const region = isConvex(claim.ring) ? drawn : unite(drawn);
+    return { ...claim, rank, box: boundsOf(claim.ring), region };
+  });
   const searchClaims = indexByBox(ranked, ({ box }) => box);
 
   function toPieces(region: Region, { outward, openingId }: Omit<Claim, 'ring'>): WallPiece[] {
@@ -110,8 +125,7 @@ function computePieces(floor: FloorGeometry): WallPiece[] {
     const kept =
       openingId === null ? parts : parts.slice(0, 1).map((part) => ({ ...part, region }));
     return kept.flatMap(({ heightM, region: part }) =>
-      toShapes(part)
-        .flatMap(toOutlines)
+      (part.length === 1 ? part.map(toRing) : toShapes(part).flatMap(toOutlines))
         .filter((outline) => meanWidth(outline) > SLIVER_M)
         .map((outline) => ({ outline, outward, heightM, openingId })),
     );
@@ -119,10 +133,8 @@ function computePieces(floor: FloorGeometry): WallPiece[] {
 
   const claimed = ranked.flatMap((claim) => {
     const earlier = searchClaims(claim.box).filter((other) => other.rank < claim.rank);
-    const free = cut(
-      claim.region,
-      earlier.flatMap((other) => other.region),
-    );
+    const lost = earlier.flatMap((other) => other.region);
+    const free = lost.length > 0 ? cut(claim.region, lost) : claim.region;
     return toPieces(overlap(free, searchWalls(claim.box)), claim);
   });
   const taken = ranked.flatMap((claim) => claim.region);

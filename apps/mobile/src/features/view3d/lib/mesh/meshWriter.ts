@@ -22,6 +22,7 @@ export class MeshWriter {
   private vertices = new Float32Array(16384 * VERTEX_SIZE);
   private readonly indices: number[] = [];
   private count = 0;
+  private end = 0;
   /** The last brush, and what it gives every vertex. */
   private brush: Brush | null = null;
   private readonly shared = new Float32Array(VERTEX_SIZE - SHARED_AT);
@@ -29,21 +30,23 @@ export class MeshWriter {
 
   /** Returns the vertex's index. */
   addVertex(vertex: Vec3, normal: Vec3, brush: Brush): number {
-    if (this.count * VERTEX_SIZE === this.vertices.length) {
-      const grown = new Float32Array(this.vertices.length * 2);
+    if (this.end === this.vertices.length) {
+      const grown = new Float32Array(this.end * 2);
       grown.set(this.vertices);
       this.vertices = grown;
     }
     if (brush !== this.brush) this.load(brush);
-    const { vertices, shared } = this;
-    const at = this.count * VERTEX_SIZE;
-    for (let axis = 0; axis < 3; axis++) {
-      vertices[at + axis] = vertex[axis]!;
-      vertices[at + 3 + axis] = normal[axis]!;
-    }
-    for (let field = 0; field < shared.length; field++)
-      vertices[at + SHARED_AT + field] = shared[field]!;
-    if (this.getShift) vertices.set(this.getShift(vertex), at + SHIFT_AT);
+    // No loops: a first build runs before the engine has compiled any of this.
+    const { vertices, shared, end } = this;
+    vertices[end] = vertex[0];
+    vertices[end + 1] = vertex[1];
+    vertices[end + 2] = vertex[2];
+    vertices[end + 3] = normal[0];
+    vertices[end + 4] = normal[1];
+    vertices[end + 5] = normal[2];
+    vertices.set(shared, end + SHARED_AT);
+    if (this.getShift) vertices.set(this.getShift(vertex), end + SHIFT_AT);
+    this.end += SHARED_AT + shared.length;
     return this.count++;
   }
 
@@ -56,12 +59,12 @@ export class MeshWriter {
   addFace(corners: readonly Vec3[], normal: Vec3, brush: Brush): void {
     const first = this.count;
     for (let at = 0; at < corners.length; at++) this.addVertex(corners[at]!, normal, brush);
-    for (let at = first + 2; at < this.count; at++) this.addTriangle(first, at - 1, at);
+    for (let at = first + 2; at < this.count; at++) this.indices.push(first, at - 1, at);
   }
 
   finish(): MeshData {
     return {
-      vertices: this.vertices.subarray(0, this.count * VERTEX_SIZE),
+      vertices: this.vertices.subarray(0, this.end),
       indices: new Uint32Array(this.indices),
     };
   }

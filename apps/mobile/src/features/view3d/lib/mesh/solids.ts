@@ -50,6 +50,7 @@ export function addSides(
     const a = lower[index]!;
     const b = lower[next]!;
     const above = upper[index]!;
+    const beyond = upper[next]!;
     const length = Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
     if (length === 0) continue;
     const outX = (b.y - a.y) / length;
@@ -58,7 +59,12 @@ export function addSides(
     const slant = Math.sqrt(lean ** 2 + (top - bottom) ** 2) || 1;
     const upright = (top - bottom) / slant;
     writer.addFace(
-      [lift(b, bottom), lift(a, bottom), lift(above, top), lift(upper[next]!, top)],
+      [
+        [b.x, bottom, b.y],
+        [a.x, bottom, a.y],
+        [above.x, top, above.y],
+        [beyond.x, top, beyond.y],
+      ],
       [outX * upright, lean / slant, outY * upright],
       brush,
     );
