@@ -186,6 +186,7 @@ export const rooms = {
     nothing: 'Nothing here can go into a scene right now',
   },
   you: 'You',
+  later: 'then {{change}}',
   tomorrow: '{{change}} tomorrow',
   cause: {
     you: '{{state}} by you',

@@ -193,6 +193,7 @@ export const rooms: typeof english = {
     nothing: 'Al momento qui non c’è nulla da mettere in una scena',
   },
   you: 'Tu',
+  later: 'poi {{change}}',
   tomorrow: 'domani {{change}}',
   cause: {
     you: '{{state}} da te',

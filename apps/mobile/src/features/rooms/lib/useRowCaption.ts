@@ -48,7 +48,10 @@ export function useRowCaption(accessory: LiveAccessory, entry: ActivityEntry | u
   }
   if (next) {
     const isToday = next.at < getLocalDay(now, format.timeZone).to;
-    parts.push(isToday ? next.text : t('rooms.tomorrow', { change: next.text }));
+    // "Closed at 17:00" alone would read as something that has happened.
+    const isSwitched = next.change.on !== undefined;
+    const today = isSwitched ? next.text : t('rooms.later', { change: next.text });
+    parts.push(isToday ? today : t('rooms.tomorrow', { change: next.text }));
   }
   if (isProtected(accessory, choice)) parts.push(t('state.protected'));
   return [...parts, describeBattery(accessory, format)].filter(Boolean).join(' · ');

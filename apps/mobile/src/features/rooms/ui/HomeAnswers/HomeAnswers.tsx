@@ -18,6 +18,7 @@ interface HomeAnswersProps {
 const LOOKS = {
   on: { icon: 'lightbulb-outline', iconTone: 'muted' },
   open: { icon: 'window-open-variant', iconTone: 'warning' },
+  unlocked: { icon: 'lock-open-variant-outline', iconTone: 'warning' },
   comfort: { icon: 'thermometer', iconTone: 'warning' },
   silent: { icon: 'link-variant-off', iconTone: 'warning' },
   battery: { icon: 'battery-low', iconTone: 'warning' },
@@ -28,14 +29,15 @@ const LOOKS = {
 export function HomeAnswers({ filter, onFilter }: HomeAnswersProps) {
   const { t } = useFormat();
   const { ids, uneasyRooms } = useFindings();
+  const unlocked = ids.unlocked.length;
+  const open = ids.open.length - unlocked;
+  const isOnlyUnlocked = open === 0 && unlocked > 0;
 
   function describe(answer: Filter): string {
     if (answer === 'comfort') return t('rooms.finding.comfort', { count: uneasyRooms.length });
     if (answer !== 'open') return t(`rooms.finding.${answer}`, { count: ids[answer].length });
-    const unlocked = ids.unlocked.length;
-    const open = ids.open.length - unlocked;
     return [
-      (open > 0 || unlocked === 0) && t('security.open', { count: open }),
+      !isOnlyUnlocked && t('security.open', { count: open }),
       unlocked > 0 && t('security.unlocked', { count: unlocked }),
     ]
       .filter(Boolean)
@@ -49,7 +51,7 @@ export function HomeAnswers({ filter, onFilter }: HomeAnswersProps) {
           .filter((answer) => answer === 'on' || answer === filter || ids[answer].length > 0)
           .map((answer) => (
             <Chip
-              {...LOOKS[answer]}
+              {...(answer === 'open' && isOnlyUnlocked ? LOOKS.unlocked : LOOKS[answer])}
               key={answer}
               testID={`answer-${answer}`}
               label={describe(answer)}

@@ -67,7 +67,7 @@ export function HomeGlance({ onOpen }: { onOpen(roomKey: string): void }) {
       {lists.map((finding) => {
         const rest = (finding === 'comfort' ? uneasyRooms : ids[finding]).length - MOST_ROWS;
         return (
-          <View key={finding}>
+          <View key={finding} style={styles.finding}>
             <Text variant="label" tone="muted" role="heading" aria-level={3}>
               {t(`rooms.glance.${finding}`)}
             </Text>

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createMatcher } from '@/domain/rooms/searchHome';
 import { foldText } from '@/domain/text/foldText';
 import { AlertBanner } from '@/features/shell';
-import { useBackPress } from '@/hooks/useBackPress';
 import { useFormat } from '@/hooks/useFormat';
 import { useDirectory } from '@/hooks/useHome';
 import { useScenes } from '@/hooks/useScenes';
@@ -14,9 +13,9 @@ import { closeControls } from '@/store/promptStore';
 import { RAIL_WIDTH, SIDE_PANEL_WIDTH, useLayout, usePalette } from '@/theme';
 import { Section } from '@/ui/Section';
 
+import { createOpenRoomStore } from '../../lib/openRoomStore';
 import type { Filter } from '../../lib/useFindings';
 import { useOverview } from '../../lib/useOverview';
-import { useOrderedRooms } from '../../lib/useOrderedRooms';
 import { Favourites } from '../Favourites';
 import { HomeAnswers } from '../HomeAnswers';
 import { RoomCards } from '../RoomCards';
@@ -55,22 +54,22 @@ export function OverviewScreen() {
   const [text, setText] = useState('');
   const [chosenFilter, setFilter] = useState<Filter | null>(null);
   const [isArranging, setIsArranging] = useState(false);
-  const [chosenKey, setChosenKey] = useState<string | null>(null);
+  const [openRoom] = useState(createOpenRoomStore);
 
   // Without a link every device would count as silent.
   const filter = isKnown && !isArranging ? chosenFilter : null;
   const query = useDeferredValue(isArranging ? '' : text.trim());
   const sections = useOverview(query, filter);
   const scenes = useMatchingScenes(query);
-  const openKey = useOrderedRooms().some(({ key }) => key === chosenKey) ? chosenKey : null;
 
-  const open = useCallback((key: string) => {
-    Keyboard.dismiss();
-    closeControls();
-    setChosenKey(key);
-  }, []);
-  const close = useCallback(() => setChosenKey(null), []);
-  useBackPress(openKey === null ? null : close);
+  const open = useCallback(
+    (key: string) => {
+      Keyboard.dismiss();
+      closeControls();
+      openRoom.setState(key, true);
+    },
+    [openRoom],
+  );
 
   const header = (
     <View style={styles.header}>
@@ -97,7 +96,7 @@ export function OverviewScreen() {
           sections={status === 'ready' ? sections : []}
           columns={columns}
           isArranging={isArranging}
-          openKey={openKey}
+          openRoom={openRoom}
           onOpen={open}
           header={header}
           empty={
@@ -105,7 +104,7 @@ export function OverviewScreen() {
           }
         />
       </View>
-      <OverviewScreenPanel roomKey={openKey} onOpen={open} onClose={close} />
+      <OverviewScreenPanel openRoom={openRoom} onOpen={open} />
     </View>
   );
 }

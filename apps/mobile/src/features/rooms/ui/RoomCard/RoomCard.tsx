@@ -1,4 +1,5 @@
 import { memo, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { METRICS } from '@/domain/comfort/comfortBands';
 import { rankSensors } from '@/domain/comfort/roomClimate';
@@ -7,14 +8,15 @@ import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 import { usePalette } from '@/theme';
 import { Card } from '@/ui/Card';
 
+import type { OpenRoomStore } from '../../lib/openRoomStore';
 import type { CardModel } from '../../lib/overviewLines';
 import { TileGrid } from '../TileGrid';
 import { RoomCardSummary } from './-Summary';
 import { styles } from './RoomCard.styles';
 
 interface RoomCardProps extends CardModel {
-  /** Its details are open. */
-  isOpen: boolean;
+  /** Says whether its details are open. */
+  openRoom: OpenRoomStore;
   /** A tap on its summary. */
   onOpen(roomKey: string): void;
 }
@@ -23,7 +25,9 @@ const USUAL_CELLS = 6;
 const PICKED_CELLS = 8;
 
 /** Holds no live state itself, so a change redraws only its own tile and the summary. */
-export const RoomCard = memo(function RoomCard({ room, pickedIds, isOpen, onOpen }: RoomCardProps) {
+export const RoomCard = memo(function RoomCard(props: RoomCardProps) {
+  const { room, pickedIds, openRoom, onOpen } = props;
+  const isOpen = useStore(openRoom, (key) => key === room.key);
   const palette = usePalette();
   const settings = useHomeSettingsStore((state) => state.accessories);
   const own = useHomeSettingsStore((state) => state.rooms[room.key]);

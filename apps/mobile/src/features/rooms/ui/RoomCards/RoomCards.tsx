@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { isPlace } from '@/domain/rooms/roomOrder';
 import { Section } from '@/ui/Section';
 
+import type { OpenRoomStore } from '../../lib/openRoomStore';
 import {
   listOverviewLines,
   type OverviewLine,
@@ -21,7 +22,7 @@ interface RoomCardsProps {
   /** Shows rows that move, in place of cards. */
   isArranging: boolean;
   /** The room whose details are open. */
-  openKey: string | null;
+  openRoom: OpenRoomStore;
   /** A tap on a card's summary. */
   onOpen(roomKey: string): void;
   /** Scrolls away with the list. */
@@ -30,9 +31,12 @@ interface RoomCardsProps {
   empty: ReactElement | null;
 }
 
+/** A longer list keeps one screen of cards on either side, since each of them follows live changes. */
+const MOST_LINES_KEPT = 20;
+
 /** Draws only the cards near the screen, so that a large home opens as fast as a small one. */
 export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
-  const { sections, isArranging, openKey, onOpen } = props;
+  const { sections, isArranging, openRoom, onOpen } = props;
   const columns = isArranging ? 1 : props.columns;
   const lines = useMemo(() => {
     const movable = sections.filter(({ cards }) => cards.some(({ room }) => isPlace(room)));
@@ -54,12 +58,7 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
             <ArrangeRow key={room.key} room={room} ends={item.ends} />
           ) : (
             <View key={room.key} style={styles.cell}>
-              <RoomCard
-                room={room}
-                pickedIds={pickedIds}
-                isOpen={room.key === openKey}
-                onOpen={onOpen}
-              />
+              <RoomCard room={room} pickedIds={pickedIds} openRoom={openRoom} onOpen={onOpen} />
             </View>
           ),
         )}
@@ -79,7 +78,7 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
       ListEmptyComponent={props.empty}
       initialNumToRender={isArranging ? 12 : 3}
       maxToRenderPerBatch={2}
-      windowSize={9}
+      windowSize={lines.length > MOST_LINES_KEPT ? 3 : 9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

@@ -5,6 +5,7 @@ import { splitByType } from '@/domain/rooms/roomOrder';
 import { useFormat } from '@/hooks/useFormat';
 import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 import { Button } from '@/ui/Button';
+import { Later } from '@/ui/Later';
 
 import { useRoomActivity } from '../../lib/useRoomActivity';
 import { RoomDevicesActivity } from './-Activity';
@@ -29,29 +30,28 @@ export function RoomDevices({ room }: { room: HomeRoom }) {
   );
 
   const shared = { room, latest };
+  const [first, ...rest] = groups.map(({ type, members }) => (
+    <RoomDevicesGroup {...shared} key={type} title={t(`common.type.${type}`)} members={members} />
+  ));
   return (
     <>
-      {groups.map(({ type, members }) => (
-        <RoomDevicesGroup
-          {...shared}
-          key={type}
-          title={t(`common.type.${type}`)}
-          members={members}
-        />
-      ))}
-      {hidden.length > 0 && !showsHidden && (
-        <Button
-          testID="show-hidden"
-          variant="text"
-          icon="eye-off-outline"
-          label={t('rooms.finding.hidden', { count: hidden.length })}
-          onPress={() => setShowsHidden(true)}
-        />
-      )}
-      {hidden.length > 0 && showsHidden && (
-        <RoomDevicesGroup {...shared} title={t('rooms.hidden')} members={hidden} />
-      )}
-      {activity && <RoomDevicesActivity room={room} activity={activity} />}
+      {first}
+      <Later>
+        {rest}
+        {hidden.length > 0 && !showsHidden && (
+          <Button
+            testID="show-hidden"
+            variant="text"
+            icon="eye-off-outline"
+            label={t('rooms.finding.hidden', { count: hidden.length })}
+            onPress={() => setShowsHidden(true)}
+          />
+        )}
+        {hidden.length > 0 && showsHidden && (
+          <RoomDevicesGroup {...shared} title={t('rooms.hidden')} members={hidden} />
+        )}
+        {activity && <RoomDevicesActivity room={room} activity={activity} />}
+      </Later>
     </>
   );
 }

@@ -1,12 +1,17 @@
-import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
+import { useBackPress } from '@/hooks/useBackPress';
 import { useLayout, usePalette } from '@/theme';
+import { Later } from '@/ui/Later';
 import { PullUpPanel } from '@/ui/PullUpPanel';
 import { SidePanel } from '@/ui/SidePanel';
 import { WhileInFront } from '@/ui/WhileInFront';
 
+import type { OpenRoomStore } from '../../../lib/openRoomStore';
+import { useOrderedRooms } from '../../../lib/useOrderedRooms';
 import { HomeGlance } from '../../HomeGlance';
 import { RoomDetails } from '../../RoomDetails';
 import { styles } from '../OverviewScreen.styles';
@@ -51,8 +56,6 @@ function Sheet({ roomKey, onOpen, onClose }: PanelProps & { roomKey: string }) {
 }
 
 function Side({ roomKey, onOpen, onClose }: PanelProps) {
-  // The cards paint first.
-  const isComplete = useDeferredValue(true, false);
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
@@ -66,7 +69,9 @@ function Side({ roomKey, onOpen, onClose }: PanelProps) {
       >
         <WhileInFront>
           {roomKey === null ? (
-            isComplete && <HomeGlance onOpen={onOpen} />
+            <Later>
+              <HomeGlance onOpen={onOpen} />
+            </Later>
           ) : (
             <RoomDetails roomKey={roomKey} origin="rooms" onStep={onOpen} onClose={onClose} />
           )}
@@ -77,8 +82,21 @@ function Side({ roomKey, onOpen, onClose }: PanelProps) {
 }
 
 /** A room's details: beside the list on a tablet, and over it on a phone. */
-export const OverviewScreenPanel = memo(function OverviewScreenPanel(props: PanelProps) {
-  const { roomKey } = props;
-  if (useLayout().hasSidePanel) return <Side {...props} />;
-  return <WhileInFront>{roomKey !== null && <Sheet {...props} roomKey={roomKey} />}</WhileInFront>;
+export const OverviewScreenPanel = memo(function OverviewScreenPanel({
+  openRoom,
+  onOpen,
+}: {
+  openRoom: OpenRoomStore;
+  onOpen(roomKey: string): void;
+}) {
+  const chosenKey = useStore(openRoom);
+  const roomKey = useOrderedRooms().some(({ key }) => key === chosenKey) ? chosenKey : null;
+  const onClose = useCallback(() => openRoom.setState(null, true), [openRoom]);
+  useBackPress(roomKey === null ? null : onClose);
+
+  const handlers = { onOpen, onClose };
+  if (useLayout().hasSidePanel) return <Side {...handlers} roomKey={roomKey} />;
+  return (
+    <WhileInFront>{roomKey !== null && <Sheet {...handlers} roomKey={roomKey} />}</WhileInFront>
+  );
 });

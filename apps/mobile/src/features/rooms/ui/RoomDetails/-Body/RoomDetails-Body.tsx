@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { HomeRoom } from '@/domain/rooms/homeRooms';
@@ -12,6 +12,7 @@ import { useLink } from '@/hooks/useSession';
 import { useShowOnMap } from '@/hooks/useShowOnMap';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Later } from '@/ui/Later';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { RoomActions } from '../../RoomActions';
@@ -94,8 +95,6 @@ function Unlisted() {
 }
 
 export const RoomDetailsBody = memo(function RoomDetailsBody({ room, origin }: BodyProps) {
-  // The top paints first, and the long list a frame later.
-  const isComplete = useDeferredValue(true, false);
   const isRoom = isPlace(room);
   return (
     <>
@@ -107,10 +106,12 @@ export const RoomDetailsBody = memo(function RoomDetailsBody({ room, origin }: B
           {isRoom && <RoomReadings room={room} />}
           <RoomActions room={room} />
           {isRoom && <Scenes room={room} />}
-          {isComplete && <RoomDevices room={room} />}
+          <RoomDevices room={room} />
         </>
       )}
-      {isComplete && <Links room={room} origin={origin} />}
+      <Later>
+        <Links room={room} origin={origin} />
+      </Later>
     </>
   );
 });

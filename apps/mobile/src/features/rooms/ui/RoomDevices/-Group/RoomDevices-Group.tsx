@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
@@ -29,6 +29,8 @@ interface GroupProps {
 }
 
 const FIRST_ROWS = 9;
+/** These paint with the top of the details, and the rest a moment later. */
+const EARLY_ROWS = 2;
 
 function SharedDimmer({ ids }: { ids: string[] }) {
   const { t, percent } = useFormat();
@@ -70,6 +72,7 @@ export function RoomDevicesGroup({ room, title, members, latest }: GroupProps) {
     return lamps.filter(({ traits }) => traits.brightness).length > 1 && lamps.map(({ id }) => id);
   }, [members]);
   const { shown, restCount, showMore } = useUsefulIds(ids, FIRST_ROWS);
+  const isComplete = useDeferredValue(true, false);
 
   return (
     <View style={[styles.group, { borderColor }]}>
@@ -79,7 +82,7 @@ export function RoomDevicesGroup({ room, title, members, latest }: GroupProps) {
         </Text>
       )}
       {lampIds && <SharedDimmer ids={lampIds} />}
-      {shown.map((id) => (
+      {(isComplete ? shown : shown.slice(0, EARLY_ROWS)).map((id) => (
         <DeviceRow key={id} id={id} room={room} entry={latest.get(id)} />
       ))}
       {restCount > 0 && (

@@ -12,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSeries, type LiveSeries } from '@/hooks/useSeries';
 import { usePalette } from '@/theme';
 import { Icon } from '@/ui/Icon';
+import { Later } from '@/ui/Later';
 import { Sparkline } from '@/ui/Sparkline';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -70,7 +71,9 @@ export const RoomReadingsTile = memo(function RoomReadingsTile(props: TileProps)
       </Text>
       <View style={styles.lineBox}>
         <View style={styles.line}>
-          <Sparkline series={own} span={span} color={isUneasy ? palette.warning : undefined} />
+          <Later>
+            <Sparkline series={own} span={span} color={isUneasy ? palette.warning : undefined} />
+          </Later>
         </View>
       </View>
     </Tappable>
