@@ -9,7 +9,7 @@ export interface PlacementStep {
   accessories: AccessoryInfo[];
 }
 
-/** One step for each drawn room that has accessories, lowest floor first. */
+/** One step for each drawn room that has accessories, from the ground floor up and then down. */
 export function listPlacementSteps(
   rooms: Floorplan['rooms'],
   accessories: readonly AccessoryInfo[],
@@ -17,7 +17,12 @@ export function listPlacementSteps(
   const linked = groupBy(rooms, (room) => room.platformRoomId);
   linked.delete(null);
   const byRoom = groupBy(accessories, (item) => linked.get(item.roomPlatformId)?.[0] ?? null);
-  return [...[...rooms].sort((p, q) => p.floorLevel - q.floorLevel), null].flatMap((room) => {
+  const ordered = [...rooms].sort(
+    (p, q) =>
+      Number(p.floorLevel < 0) - Number(q.floorLevel < 0) ||
+      Math.abs(p.floorLevel) - Math.abs(q.floorLevel),
+  );
+  return [...ordered, null].flatMap((room) => {
     const own = byRoom.get(room);
     if (!own) return [];
     const isAuxiliary = (item: AccessoryInfo) => Number(item.traits.auxiliary ?? false);

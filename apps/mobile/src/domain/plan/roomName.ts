@@ -40,7 +40,8 @@ export function guessRoomUse(name: string): RoomUse {
   return match?.[0] ?? 'other';
 }
 
-export const tidySpaces = (name: string) => name.replace(/\s+/g, ' ').trim();
+/** Control characters count as spaces. */
+export const tidySpaces = (name: string) => name.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
 
 /** Counts characters as people do for accents and most emoji. */
 export const nameLength = (name: string) => Array.from(name.normalize()).length;

@@ -91,6 +91,9 @@ export function readBackup(
   const broken = plan.rooms.find(
     (room) => findNameProblem(room.name) ?? findOutlineProblem(room.polygon),
   );
+  if (broken?.name.trim() === '') {
+    return { cause: 'badValue', subject: `plan.rooms[${plan.rooms.indexOf(broken)}].name` };
+  }
   if (broken) return { cause: 'badRoom', subject: broken.name.slice(0, 60) };
   if (plan.rooms.length === 0) return { cause: 'noUsableRoom' };
 

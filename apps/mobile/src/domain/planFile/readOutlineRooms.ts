@@ -5,7 +5,7 @@ import { cut, regionArea, regionOfRings } from '../geometry/region';
 import { groupBy } from '../plan/groupBy';
 import { DEFAULT_ROOM_HEIGHT_M, type Room } from '../plan/plan.schema';
 import { findNameProblem } from '../plan/validateRoom';
-import { fitName, guessRoomUse } from '../plan/roomName';
+import { fitName, guessRoomUse, tidySpaces } from '../plan/roomName';
 import { foldText } from '../text/foldText';
 import type { Outline } from './outline.schema';
 import type { ImportContext, ImportNote } from './planFile.typings';
@@ -62,7 +62,7 @@ function linkByName(candidates: Candidate[], { platformRooms }: ImportContext) {
 export function readOutlineRooms(entries: Outline['rooms'], context: ImportContext) {
   const notes: ImportNote[] = [];
   const candidates = entries.flatMap((entry, index): Candidate | [] => {
-    const givenName = entry.name.trim();
+    const givenName = tidySpaces(entry.name);
     const name = fitName(givenName) || context.nameRoom(index + 1);
     const outline = tidyOutline(entry.polygon);
     if (!outline.polygon) {

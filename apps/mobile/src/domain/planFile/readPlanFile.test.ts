@@ -17,7 +17,9 @@ const backup = () => JSON.parse(writeBackup(TWO_ROOMS, DEFAULT_HOME_SETTINGS));
 
 describe('an outline file', () => {
   it('links rooms by name whatever the case, and puts terraces outdoors', () => {
-    const { plan } = read({ rooms: [room(' CAFFÈ '), room('Terrazza', rectangle(4, 0, 2, 4))] });
+    const { plan } = read({
+      rooms: [room(' CAFFÈ\u0000 '), room('Terrazza', rectangle(4, 0, 2, 4))],
+    });
     expect(plan.rooms).toMatchObject([
       { name: 'CAFFÈ', platformRoomId: 'cafe', kind: 'indoor' },
       { platformRoomId: null, kind: 'outdoor' },

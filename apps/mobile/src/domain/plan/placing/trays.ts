@@ -13,6 +13,7 @@ const CELL_M = 1.7;
 const GUTTER_M = 0.25;
 const FROM_HOUSE_M = 1;
 const LEAST_SIDE_M = 2.5;
+const LEAST_DEPTH_M = 3.75;
 
 /** A plan has one tray for each type, so its id can say which. */
 export const getTrayId = (type: AccessoryType) => `tray-${type}`;
@@ -50,11 +51,14 @@ export function addTrays(
   const leastArea = Math.sqrt(sumAreas(items)) * LEAST_SIDE_M * 0.6;
   const trays = items.map((item) => ({ ...item, area: Math.max(item.area, leastArea) }));
   const area = sumAreas(trays);
+  // As wide as it and the house are deep together, so that the house shrinks least on screen.
+  const depth = drawn.height + FROM_HOUSE_M;
+  const squareWidth = (depth + Math.sqrt(depth ** 2 + 4 * area)) / 2;
   const width = toStep(
-    Math.max(Math.sqrt(area * 0.9), Math.min(drawn.width + 2 * GUTTER_M, area / 3.75)),
+    Math.min(Math.max(squareWidth, drawn.width + 2 * GUTTER_M), area / LEAST_DEPTH_M),
   );
   const shelf = {
-    x: toStep(drawn.x) - GUTTER_M,
+    x: toStep(drawn.x + (drawn.width - width) / 2),
     y: toStep(drawn.y + drawn.height + FROM_HOUSE_M),
     width,
     height: toStep(area / width),

@@ -1,10 +1,13 @@
+import { useStore } from 'zustand';
+
+import { getPlan } from '@/domain/editor/editorState';
 import { goBack } from '@/hooks/goBack';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '@/ui/Button';
 import { Workbench } from '@/ui/Workbench';
 
 import { EditorContext } from '../../lib/editorStore';
-import { useNewEditor } from '../../lib/useEditor';
+import { useEditor, useNewEditor } from '../../lib/useEditor';
 import { useLeaveGuard, useSave } from '../../lib/useLeaving';
 import { EditorGrid } from '../EditorGrid';
 import { EditorPanel } from '../EditorPanel';
@@ -12,6 +15,7 @@ import { EditorPanel } from '../EditorPanel';
 function OpenEditor() {
   const { t } = useFormat();
   const { isBusy, save } = useSave();
+  const isBlank = useStore(useEditor().state, (state) => getPlan(state).rooms.length === 0);
   useLeaveGuard();
   return (
     <Workbench
@@ -21,7 +25,7 @@ function OpenEditor() {
       action={
         <Button
           testID="plan-save"
-          variant="filled"
+          variant={isBlank ? 'outlined' : 'filled'}
           label={t('common.save')}
           isBusy={isBusy}
           onPress={save}
