@@ -1,6 +1,7 @@
 import { Canvas } from '@react-three/fiber';
 import { memo, useCallback, useState } from 'react';
 
+import '../../lib/scene/finalization';
 import type { Stage } from '../../lib/stage/stage';
 import { useAppActive } from '../../lib/useAppActive';
 import { HouseCanvasScene } from './-Scene';
