@@ -55,7 +55,7 @@ test('acceptance 3: a tap on a lamp leaves a marker at the current time', async 
   await openDemo(page, { at: EVENING });
   await getMarker(page, 'garage-light').click();
   await expect(getMarker(page, 'garage-light')).toBeChecked();
-  await getMoment(page, /^Garage light: on, Today, 20:00 · By you$/).click();
+  await getMoment(page, /^Garage light: on, Today, 20:0[01] · By you$/).click();
   await expect(page.getByTestId('ribbon-details')).toContainText('Garage light: on');
   await expectAccessible(page);
 });

@@ -20,7 +20,7 @@ export const ribbon = {
   moments_one: '{{count}} moment',
   moments_other: '{{count}} moments',
   more: '{{count}} more',
-  showMore: 'Show {{count}} more',
+  holdHint: 'Press and hold the ribbon, then drag, to see your home at another hour.',
   status: {
     ran: 'Ran',
     upcoming: 'Upcoming',
@@ -72,8 +72,8 @@ export const ribbon = {
   location: {
     title: 'Location',
     source: {
-      platform: 'The sun and the weather follow your home’s own location',
-      own: 'The sun and the weather follow the location that you set',
+      platform: 'Sunrise, sunset and daylight follow your home’s own location',
+      own: 'Sunrise, sunset and daylight follow the location that you set',
       none: 'Set it to see sunrise, sunset and daylight',
     },
     latitude: 'Latitude',
@@ -81,8 +81,8 @@ export const ribbon = {
     outOfRange: 'Type a number from -{{limit}} to {{limit}}',
     save: 'Save location',
     saved: 'Location saved',
-    locate: 'Use this device’s',
-    reset: 'Use the home’s',
+    locate: 'Use this device’s location',
+    reset: 'Use the home’s location',
     denied: 'Location access is refused. Type the latitude and longitude instead.',
     unavailable: 'This device cannot tell where it is. Type the latitude and longitude instead.',
   },

@@ -22,7 +22,7 @@ export const ribbon: typeof english = {
   moments_one: '{{count}} momento',
   moments_other: '{{count}} momenti',
   more: '{{count}} in più',
-  showMore: 'Mostra altri {{count}}',
+  holdHint: 'Tieni premuto il nastro e trascina per vedere la casa a un’altra ora.',
   status: {
     ran: 'Eseguita',
     upcoming: 'In programma',
@@ -75,8 +75,8 @@ export const ribbon: typeof english = {
   location: {
     title: 'Posizione',
     source: {
-      platform: 'Sole e meteo seguono la posizione della tua casa',
-      own: 'Sole e meteo seguono la posizione che hai impostato',
+      platform: 'Alba, tramonto e luce seguono la posizione della tua casa',
+      own: 'Alba, tramonto e luce seguono la posizione che hai impostato',
       none: 'Impostala per vedere alba, tramonto e luce del giorno',
     },
     latitude: 'Latitudine',

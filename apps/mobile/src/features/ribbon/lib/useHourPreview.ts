@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
 
 import type { AccessoryInfo, AccessoryState } from '@/domain/accessory/accessory.typings';
-import type { ActivityEntry, TimeSpan } from '@/domain/history/history.typings';
+import type { TimeSpan } from '@/domain/history/history.typings';
+import { groupBy } from '@/domain/plan/groupBy';
 import { expectState, recallState } from '@/domain/schedule';
 import { useSchedule } from '@/hooks/routines/useSchedule';
 import { useAccessoryIds } from '@/hooks/useHome';
@@ -10,15 +11,6 @@ import { useSession } from '@/hooks/useSession';
 import { useMapFocusStore } from '@/store/mapStore';
 
 const isLight = ({ type }: AccessoryInfo) => type === 'light';
-
-function groupByAccessory(entries: ActivityEntry[]) {
-  const groups = new Map<string, ActivityEntry[]>();
-  for (const entry of entries) {
-    if (!groups.has(entry.accessoryId)) groups.set(entry.accessoryId, []);
-    groups.get(entry.accessoryId)?.push(entry);
-  }
-  return groups;
-}
 
 /** Has the map show another hour: as the automations will leave it, or as it was recorded. */
 export function useHourPreview(at: number | null, span: TimeSpan, now: number): void {
@@ -31,7 +23,10 @@ export function useHourPreview(at: number | null, span: TimeSpan, now: number): 
     ({ platform }) => platform.listActivity(lightIds, { from: span.from, to: Date.now() + 1 }),
     { enabled: isPast, staleTime: 0 },
   );
-  const activity = useMemo(() => groupByAccessory(entries ?? []), [entries]);
+  const activity = useMemo(
+    () => groupBy(entries ?? [], ({ accessoryId }) => accessoryId),
+    [entries],
+  );
 
   useEffect(() => {
     if (at === null) return useMapFocusStore.setState({ preview: null });

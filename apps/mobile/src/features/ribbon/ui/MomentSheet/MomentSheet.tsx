@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { RibbonEvent } from '@/domain/schedule/ribbonEvents';
-import { Button } from '@/ui/Button';
+import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 
 import { getEventCaption, getEventTitle, type Wording } from '../../lib/describeEvent';
 import { getSymbol } from '../../lib/layOutMarkers';
@@ -25,7 +25,6 @@ const PAGE = 25;
 
 export function MomentSheet({ events, wording, onClose }: MomentSheetProps) {
   const { t } = wording.format;
-  const [shownCount, setShownCount] = useState(PAGE);
   const only = events.length === 1 ? events[0] : undefined;
   const getWords = (event: RibbonEvent) => ({
     title: getEventTitle(event, wording),
@@ -36,30 +35,28 @@ export function MomentSheet({ events, wording, onClose }: MomentSheetProps) {
 
   return (
     <Sheet {...header} testID="ribbon-details" onClose={onClose}>
-      {events.slice(0, shownCount).map((event) => {
-        const automation =
-          event.kind === 'automation' && wording.automations.get(event.automationId);
-        return (
-          <View key={event.id} style={styles.event}>
-            {!only && <Row {...getWords(event)} />}
-            {automation && (
-              <MomentSheetRun
-                automation={automation}
-                run={event.upcoming}
-                skip={event.skip}
-                isAlone={!!only}
-              />
-            )}
-          </View>
-        );
-      })}
-      {events.length > shownCount && (
-        <Button
-          variant="text"
-          label={t('ribbon.showMore', { count: Math.min(PAGE, events.length - shownCount) })}
-          onPress={() => setShownCount(shownCount + PAGE)}
-        />
-      )}
+      <PagedList
+        items={events}
+        pageSize={PAGE}
+        renderItem={(event) => {
+          const automation =
+            event.kind === 'automation' && wording.automations.get(event.automationId);
+          return (
+            <View key={event.id} style={styles.event}>
+              {!only && <Row {...getWords(event)} />}
+              {automation && (
+                <MomentSheetRun
+                  automation={automation}
+                  run={event.upcoming}
+                  skip={event.skip}
+                  isAlone={!!only}
+                />
+              )}
+            </View>
+          );
+        }}
+      />
+      {only?.kind === 'sun' && <Text tone="muted">{t('ribbon.holdHint')}</Text>}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import type { TimeSpan } from '@/domain/history/history.typings';
 import { Tappable } from '@/ui/Tappable';
@@ -19,6 +19,8 @@ export const DayRibbonMarker = memo(function DayRibbonMarker(props: DayRibbonMar
   const { from, to, x, count, symbol, status, title, titleLead, titleWidth, label, onOpen } = props;
   // Every marker can be reached by keyboard and screen reader, but only those near the window are drawn.
   const isNear = useView(({ offset, width }) => x > offset - width && x < offset + 2 * width);
+  const isDue = useDeferredValue(true, false);
+  if (!isNear && !isDue) return null;
   return (
     <>
       {isNear && (
