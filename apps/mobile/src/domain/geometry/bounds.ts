@@ -45,3 +45,11 @@ export const boundsAround = ({ x, y }: Point, radius: number) =>
 /** True also for boxes that only touch. */
 export const boundsMeet = (p: Bounds, q: Bounds) =>
   p.x <= q.x + q.width && q.x <= p.x + p.width && p.y <= q.y + q.height && q.y <= p.y + p.height;
+
+/** Of two that meet. */
+export function intersectBounds(a: Bounds, b: Bounds): Bounds {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const width = Math.min(a.x + a.width, b.x + b.width) - x;
+  return { x, y, width, height: Math.min(a.y + a.height, b.y + b.height) - y };
+}

@@ -28,7 +28,7 @@ export const PlanOpenings = memo(function PlanOpenings({
         const [guide, leaf, sweep] = (['guide', 'leaf', 'sweep'] as const).map((part) =>
           glyphs.map((glyph) => glyph[part]).join(''),
         );
-        const color = colors[look];
+        const color = colors[look === 'unlocked' ? 'open' : look];
         return (
           <G key={look}>
             {sweep ? <Path d={sweep} fill={color} fillOpacity={0.25} /> : null}

@@ -1,8 +1,8 @@
 import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
 import type { PlanColors } from '@/theme';
 
-/** `secure` is known to be closed; `silent` has a sensor that does not answer. */
-export type OpeningStatus = 'open' | 'secure' | 'silent' | 'alert';
+/** `secure` and `unlocked` are closed; `silent` has a sensor that does not answer. */
+export type OpeningStatus = 'open' | 'unlocked' | 'secure' | 'silent';
 
 export interface PlanLayerProps {
   /** The floor to draw, in metres. */

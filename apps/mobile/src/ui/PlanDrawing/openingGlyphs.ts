@@ -94,7 +94,7 @@ type Stance = 'neutral' | 'open' | 'shut';
 
 const STANCES: Record<OpeningStatus, Stance> = {
   open: 'open',
-  alert: 'open',
+  unlocked: 'shut',
   secure: 'shut',
   silent: 'shut',
 };

@@ -20,8 +20,8 @@ interface LabelNeeds {
 }
 
 const WALL_GAP_M = 0.16;
-/** A name cut shorter than this says nothing. */
-const LEAST_SHARE = 0.45;
+/** A name that loses more than this says nothing, unless a good few letters are left. */
+const LEAST_SHARE = 0.9;
 
 /** Where a room's label fits inside it, clear of its markers. Null if nowhere. */
 export function placeLabel(

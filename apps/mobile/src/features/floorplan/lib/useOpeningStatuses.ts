@@ -13,17 +13,21 @@ const STATUSES = {
   unknown: 'silent',
   closed: 'secure',
   locked: 'secure',
-  unlocked: null,
+  unlocked: 'unlocked',
 } as const;
 
-type Status = NonNullable<(typeof STATUSES)[keyof typeof STATUSES]>;
+type OpeningStatus = (typeof STATUSES)[keyof typeof STATUSES];
 
 /** By opening id. What stands open shows on every tab, and the rest on Security alone. */
-export function useOpeningStatuses(floor: FloorGeometry): Record<string, Status> {
+export function useOpeningStatuses(floor: FloorGeometry): Record<string, OpeningStatus> {
   const plan = usePlan();
   const { accessories } = useDirectory();
   const isSecurity = useMapFocusStore(({ tab }) => tab === 'security');
-  const everyLink = useMemo(() => resolveLinks(plan, accessories), [plan, accessories]);
+  // Leaving the other floors out spares working out their walls.
+  const everyLink = useMemo(() => {
+    const floors = plan.floors.filter(({ level }) => level === floor.level);
+    return resolveLinks({ ...plan, floors }, accessories);
+  }, [plan, floor.level, accessories]);
 
   const { links, ids } = useMemo(() => {
     const own = floor.openings.map(({ opening: { id } }) => {
@@ -35,7 +39,7 @@ export function useOpeningStatuses(floor: FloorGeometry): Record<string, Status>
 
   const select = useCallback(
     (_: unknown, getAccessory: (id: string) => Accessory | undefined) => {
-      const statuses: Record<string, Status> = {};
+      const statuses: Record<string, OpeningStatus> = {};
       for (const { id, linkedIds } of links) {
         const closure = getOpeningClosure(linkedIds.map(getAccessory));
         const status = closure && STATUSES[closure];

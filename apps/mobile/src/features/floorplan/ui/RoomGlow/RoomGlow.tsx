@@ -3,7 +3,8 @@ import { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import type { Accessory } from '@/domain/accessory/accessory.typings';
 import { isCounted } from '@/domain/accessory/accessoryRules';
-import type { Bounds, RoomGeometry } from '@/domain/geometry/geometry.typings';
+import { intersectBounds } from '@/domain/geometry/bounds';
+import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
 import { shapesPath } from '@/domain/geometry/svgPath';
 import type { Placement } from '@/domain/plan/plan.schema';
 import { useDirectory } from '@/hooks/useHome';
@@ -25,13 +26,6 @@ interface RoomGlowProps {
 
 const byStrength = ({ dim, full }: typeof REACH_M, strength: number) =>
   dim + (full - dim) * strength;
-
-function overlap(a: Bounds, b: Bounds): Bounds {
-  const x = Math.max(a.x, b.x);
-  const y = Math.max(a.y, b.y);
-  const width = Math.min(a.x + a.width, b.x + b.width) - x;
-  return { x, y, width, height: Math.min(a.y + a.height, b.y + b.height) - y };
-}
 
 /** Each lamp fills the room's own shape, so no light leaks. A change redraws this room alone. */
 export const RoomGlow = memo(function RoomGlow({ frame, shape, placements }: RoomGlowProps) {
@@ -57,7 +51,7 @@ export const RoomGlow = memo(function RoomGlow({ frame, shape, placements }: Roo
 
   const path = shapesPath(shape.shapes);
   return (
-    <ViewportSvg frame={{ ...frame, window: overlap(frame.window, shape.bounds) }}>
+    <ViewportSvg frame={{ ...frame, window: intersectBounds(frame.window, shape.bounds) }}>
       {glows.map(({ x, y, color, strength }, index) => {
         const id = `glow${prefix}${index}`;
         const opacity = byStrength(OPACITY, strength) / Math.sqrt(Math.max(1, glows.length / 2));

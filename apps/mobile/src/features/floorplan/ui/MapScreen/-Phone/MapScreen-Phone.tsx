@@ -52,6 +52,8 @@ export function MapScreenPhone({ view }: { view: MapView }) {
   // The AI tab has no line of tools, and shows the top of its list instead.
   const dock = dockHeight + PANEL_GRIP_HEIGHT + (tab === 'ai' ? AI_PEEK : 0);
   const roomPanel = Math.round(height * ROOM_PANEL_SHARE);
+  // More than two floors need a line of their own.
+  const hasManyFloors = floor.floors.length > 2;
   const isMeasured = height > 0 && topHeight > 0 && (dockHeight > 0 || !!roomKey);
 
   return (
@@ -62,7 +64,7 @@ export function MapScreenPhone({ view }: { view: MapView }) {
           fitCount={view.fitCount}
           onMoved={view.onMoved}
           insetTop={roomKey ? top : topHeight}
-          insetBottom={roomKey ? roomPanel : dock + TOOLS_HEIGHT}
+          insetBottom={roomKey ? roomPanel : dock + TOOLS_HEIGHT * (hasManyFloors ? 2 : 1)}
         />
       )}
       <SchemeContext value={sceneScheme}>
@@ -79,11 +81,12 @@ export function MapScreenPhone({ view }: { view: MapView }) {
               <PlaceNewButton />
               <View style={styles.gap} />
               <FitButton view={view} />
+              {hasManyFloors && <MapButtons />}
             </View>
             <View style={styles.toolLine}>
               <FloorSwitch floor={floor} />
               <View style={styles.gap} />
-              <MapButtons />
+              {!hasManyFloors && <MapButtons />}
             </View>
           </View>
         )}
