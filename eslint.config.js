@@ -34,6 +34,15 @@ const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'Segmenter' },
 ];
 
+const GESTURE_CALLBACK =
+  'CallExpression[callee.property.name=/^on(Begin|Start|Update|Change|End|Finalize|Touches.+)$/] > :function';
+
+const ASSIGNS_IN_WORKLET = {
+  selector: `${GESTURE_CALLBACK} :matches(AssignmentExpression > Identifier.left, UpdateExpression > Identifier)`,
+  message:
+    'Even with runOnJS this becomes a worklet, with its own copy of each variable. Assign to a field of an object.',
+};
+
 /** A later block replaces an earlier one's patterns, so each lists all that it bans. */
 const banImports = (files, ...patterns) => ({
   files,
@@ -91,6 +100,7 @@ module.exports = defineConfig([
     ignores: TEST_CODE,
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-syntax': ['error', ASSIGNS_IN_WORKLET],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: 'Hermes lacks it.' })),
