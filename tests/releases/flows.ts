@@ -90,7 +90,9 @@ export async function liveInDemo(page: Page): Promise<void> {
   await tapAll(page, 'editor-rename');
   await page.getByTestId('room-name').fill('Ingresso');
   await tapAll(page, 'room-confirm', 'tool-polygon');
-  await tap(page, await onGrid(page, -250, -200));
+  await tap(page, await onGrid(page, -100, -60));
+  await tap(page, await onGrid(page, 100, -60));
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('"sketch"'));
   await page.goto('/rest');
   await page.getByTestId('rest-screen').getByText('°').first().waitFor();
   await page.goto('/');

@@ -10,6 +10,8 @@ export const useDraftStore = createStoredStore({
   scope: 'home',
   name: 'draft',
   version: 1,
+  // The largest plan takes 1.5 MB, and storage has no room for it four times.
+  copies: 1,
   schema: v.object({
     draft: v.nullable(
       v.object({ plan: floorplanSchema, settings: v.nullable(homeSettingsSchema) }),
