@@ -7,8 +7,7 @@ for (const { version, recordedAt, storage, keychain, backup } of RELEASES) {
     page,
   }) => {
     await page.clock.setSystemTime(recordedAt);
-    await page.goto('/manifest.json');
-    await page.evaluate((kept) => void Object.assign(localStorage, kept), {
+    await page.addInitScript((kept) => void Object.assign(localStorage, kept), {
       ...storage,
       ...keychain,
     });
