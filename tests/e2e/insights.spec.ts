@@ -41,6 +41,16 @@ test('the dashboard charts each sensor over each range @phone', async ({ page })
   await expectAccessible(page);
 });
 
+test('opened with no link, the dashboard says so and does not wait for ever @phone', async ({
+  page,
+}) => {
+  await openDemo(page, { route: '/settings' });
+  await page.getByTestId('demo-offline').click();
+  await expect(page.getByTestId('link-status')).toBeVisible();
+  await page.goto('/environment');
+  await expect(page.getByRole('heading', { name: 'Not connected' })).toBeVisible();
+});
+
 test.describe('in Italian @phone', () => {
   test.use({ locale: 'it-IT' });
 
