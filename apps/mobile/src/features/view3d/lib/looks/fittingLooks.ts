@@ -40,9 +40,12 @@ export function getCoverLook({ accessory }: Fitting, scenery: Scenery): Look {
   const { blind, curtain } = getHouseColors(scenery);
   const color = accessory.kind === 'blind' ? blind : curtain;
   const { position, open } = scenery.getAccessory(accessory.id)?.state ?? {};
-  if (position !== undefined) return { color, travel: position / 100 };
-  if (open !== undefined) return { color, travel: Number(open) };
-  return { color, travel: Number(accessory.kind !== 'awning'), hatch: 1 };
+  const isAwning = accessory.kind === 'awning';
+  if (position === undefined && open === undefined)
+    return { color, travel: Number(!isAwning), hatch: 1 };
+  const travel = position === undefined ? Number(open) : position / 100;
+  // The wall beside a terrace is always low, and would take an open awning down with it.
+  return { color, travel, stands: Number(isAwning && travel > 0) };
 }
 
 export function getThermostatLook({ accessory }: Fitting, scenery: Scenery): Look {

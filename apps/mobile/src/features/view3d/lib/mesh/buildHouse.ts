@@ -3,7 +3,12 @@ import { deriveFloor } from '@/domain/geometry/deriveFloor';
 import { deriveWallPieces } from '@/domain/geometry/deriveWallPieces';
 import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
 import { groupBy } from '@/domain/plan/groupBy';
-import { DEFAULT_ROOM_HEIGHT_M, type Floor, type Floorplan } from '@/domain/plan/plan.schema';
+import {
+  DEFAULT_ROOM_HEIGHT_M,
+  type Floor,
+  type Floorplan,
+  type Room,
+} from '@/domain/plan/plan.schema';
 
 import { addCover, hangCovers } from './buildCovers';
 import { addFitting, getFittingRole } from './buildFittings';
@@ -51,15 +56,19 @@ function buildStorey({ floor, geometry, fittings, isTop, takeSlot }: StoreyParts
   }
   addSlab(writers.solid, geometry);
 
-  const outdoors = geometry.rooms.filter(({ room }) => room.kind !== 'indoor');
+  const listCorners = (kind: Room['kind']) =>
+    geometry.rooms.flatMap(({ room }) => (room.kind === kind ? room.polygon : []));
+  const house = [
+    ...geometry.solidWalls.flatMap((shape) => shape.outline),
+    ...listCorners('outdoor'),
+  ];
+  const trayCorners = listCorners('tray');
   return {
     floor,
     geometry,
     height,
-    outline: [
-      ...geometry.solidWalls.flatMap((shape) => shape.outline),
-      ...outdoors.flatMap(({ room }) => room.polygon),
-    ],
+    outline: house.length > 0 ? house : trayCorners,
+    trayCorners,
     solid: writers.solid.finish(),
     sheer: writers.sheer.finish(),
     grid: createLightGrid(geometry),

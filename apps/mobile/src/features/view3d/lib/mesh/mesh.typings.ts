@@ -91,8 +91,10 @@ export interface Storey {
   geometry: FloorGeometry;
   /** Of its tallest room. */
   height: number;
-  /** Corners that the camera keeps in view. */
+  /** Corners that the camera keeps in view. Trays count only on a floor that has nothing else. */
   outline: Point[];
+  /** The corners of its trays, which the camera can be moved to. */
+  trayCorners: Point[];
   /** Everything opaque. */
   solid: MeshData;
   /** Glass, halos and marks. */

@@ -44,7 +44,7 @@ const drag = fc.record({
 it('frames any home in what the controls leave of a portrait phone, and fills it', () => {
   const check = fc.property(anyPlan, (plan) => {
     const stage = setStage(plan);
-    const shown = stage.extent.map((point) => project(stage.rig.getLens(), point)!);
+    const shown = stage.framed.map((point) => project(stage.rig.getLens(), point)!);
     const slack = shown.flatMap(({ x, y }) => [x - 12, 378 - x, y - 76, 554 - y]);
     expect(Math.min(...slack)).toBeCloseTo(0, 1);
   });

@@ -36,6 +36,8 @@ export class Stage {
   shelves: Shelf[] = [];
   /** The corners of what is shown, once the floors have come to rest. */
   extent: Vec3[] = [];
+  /** Those of them that an overview keeps in sight. */
+  framed: Vec3[] = [];
   lighting: Lighting | null = null;
 
   /** The user has moved the camera, so it no longer keeps its subject framed. */
@@ -89,9 +91,10 @@ export class Stage {
     this.shelves = this.goalShelves.map((goal, index) => {
       return { ...(this.shelves[index] ?? goal), isShown: goal.isShown };
     });
-    this.extent = this.goalShelves.flatMap((shelf) =>
-      shelf.isShown ? raiseCorners(shelf, shelf.storey.outline) : [],
-    );
+    const shown = this.goalShelves.filter(({ isShown }) => isShown);
+    this.framed = shown.flatMap((shelf) => raiseCorners(shelf, shelf.storey.outline));
+    const trays = shown.flatMap((shelf) => raiseCorners(shelf, shelf.storey.trayCorners));
+    this.extent = [...this.framed, ...trays];
     this.rig.setExtent(this.extent);
     this.refit();
   }
@@ -137,15 +140,15 @@ export class Stage {
 
   /** Everything starts in place but the camera, which turns in from a view of the whole house. */
   private start(): void {
-    const { rig, extent } = this;
+    const { rig, framed } = this;
     this.hasStarted = true;
     rig.step(Infinity);
     this.looks.step(Infinity);
     this.stepShelves(Infinity);
-    if (this.isFree || extent.length === 0) return;
+    if (this.isFree || framed.length === 0) return;
     Object.assign(
       rig.pose,
-      fitPose(extent, rig.goal.yaw + ENTRY_TURN, rig.goal.pitch, rig.goalFrame),
+      fitPose(framed, rig.goal.yaw + ENTRY_TURN, rig.goal.pitch, rig.goalFrame),
     );
   }
 
@@ -164,11 +167,11 @@ export class Stage {
   }
 
   private refit(): void {
-    const { rig, subject, extent } = this;
-    if (!this.isFree && extent.length > 0) {
-      const { yaw, pitch } = this.view ?? chooseView(extent, this.arrangement, rig.goalFrame);
+    const { rig, subject, framed } = this;
+    if (!this.isFree && framed.length > 0) {
+      const { yaw, pitch } = this.view ?? chooseView(framed, this.arrangement, rig.goalFrame);
       const shelf = this.goalShelves.find(({ storey }) => storey.floor.level === subject?.level);
-      const points = shelf && subject ? raiseCorners(shelf, subject.corners) : extent;
+      const points = shelf && subject ? raiseCorners(shelf, subject.corners) : framed;
       rig.flyTo(fitPose(points, yaw, shelf ? Math.max(pitch, ROOM_PITCH) : pitch, rig.goalFrame));
     }
     this.wake();

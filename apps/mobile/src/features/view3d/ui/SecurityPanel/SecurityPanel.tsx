@@ -59,6 +59,7 @@ export function SecurityPanel({ onShow }: { onShow(accessoryId: string): void })
           aria-label={t('map.attention')}
           role="group"
           style={!hasSidePanel && styles.short}
+          contentContainerStyle={styles.items}
         >
           {urgent.slice(0, MOST_ITEMS).map((id) => (
             <SecurityPanelItem key={id} id={id} onShow={onShow} />
