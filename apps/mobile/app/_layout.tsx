@@ -4,14 +4,14 @@ import { ControlsHost } from '@/features/accessories';
 import { PermissionGate, Welcome } from '@/features/onboarding';
 import { IdleWatcher } from '@/features/rest';
 import { AppFrame, PromptHost, ScreenGate } from '@/features/shell';
-import { AppProviders, HomeProvider } from '@/providers';
+import { DeviceProvider, HomeProvider } from '@/providers';
 import { OverlayProvider } from '@/ui/Overlay';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell';
 
-export default function RootLayout() {
+export default function AppRoot() {
   return (
-    <AppProviders>
+    <DeviceProvider>
       <OverlayProvider overlay={<PromptHost />}>
         <HomeProvider fallback={<Welcome />}>
           <PermissionGate>
@@ -27,6 +27,6 @@ export default function RootLayout() {
           </PermissionGate>
         </HomeProvider>
       </OverlayProvider>
-    </AppProviders>
+    </DeviceProvider>
   );
 }

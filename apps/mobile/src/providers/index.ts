@@ -1,2 +1,2 @@
-export { AppProviders } from './AppProviders';
+export { DeviceProvider } from './DeviceProvider';
 export { HomeProvider } from './HomeProvider';

@@ -6,7 +6,7 @@ import * as names from '@/domain/rooms/shortName';
 import { HOUR } from '@/domain/time';
 import type { Session } from '@/hooks/session';
 import { useSession } from '@/hooks/useSession';
-import { AppProviders, HomeProvider } from '@/providers';
+import { DeviceProvider, HomeProvider } from '@/providers';
 import { selectHome } from '@/store/connectionStore';
 import { useSampleStore } from '@/store/sampleStore';
 
@@ -33,11 +33,11 @@ function Rooms() {
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW, advanceTimers: true });
   render(
-    <AppProviders>
+    <DeviceProvider>
       <HomeProvider fallback={null}>
         <Rooms />
       </HomeProvider>
-    </AppProviders>,
+    </DeviceProvider>,
   );
   await act(() => selectHome(DEMO_HOME_ID));
   await screen.findByText('Comfortable, 2 lights on', {}, SLOW);

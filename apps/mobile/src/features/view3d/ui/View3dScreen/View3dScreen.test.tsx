@@ -4,7 +4,7 @@ import { colord } from 'colord';
 import { DEMO_HOME_ID } from '@/domain/platform/demo.typings';
 import type { Session } from '@/hooks/session';
 import { useSession } from '@/hooks/useSession';
-import { AppProviders, HomeProvider } from '@/providers';
+import { DeviceProvider, HomeProvider } from '@/providers';
 import { selectHome } from '@/store/connectionStore';
 import { COMFORT_COLORS, PLAN_COLORS } from '@/theme';
 
@@ -43,11 +43,11 @@ function readLook(slot: number | undefined) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse('2027-03-10T12:00:00Z'), advanceTimers: true });
   render(
-    <AppProviders>
+    <DeviceProvider>
       <HomeProvider fallback={null}>
         <View3dScreen />
       </HomeProvider>
-    </AppProviders>,
+    </DeviceProvider>,
   );
   await act(() => selectHome(DEMO_HOME_ID));
   await screen.findByTestId('view3d');

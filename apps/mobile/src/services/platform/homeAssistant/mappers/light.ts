@@ -4,7 +4,7 @@ import { asList, asNumber, asPercent, compact } from '../wireValues';
 import { readOnOff, trait } from './attributes';
 import type { DomainMapper } from './mapper.typings';
 
-const COLOR_MODES: unknown[] = ['hs', 'xy', 'rgb', 'rgbw', 'rgbww'];
+const HUE_MODES: unknown[] = ['hs', 'xy', 'rgb', 'rgbw', 'rgbww'];
 const UNDIMMABLE_MODES: unknown[] = ['onoff', 'unknown'];
 /** What the hub assumes for a light that gives no limits. */
 const DEFAULT_KELVIN = { min: 2000, max: 6535 };
@@ -49,7 +49,7 @@ export const light: DomainMapper = {
       traits: {
         power: true,
         brightness: trait(isDimmable),
-        color: trait(modes.some((mode) => COLOR_MODES.includes(mode))),
+        color: trait(modes.some((mode) => HUE_MODES.includes(mode))),
         kelvin: modes.includes('color_temp') && kelvin.min < kelvin.max ? kelvin : undefined,
       },
     };
@@ -63,7 +63,7 @@ export const light: DomainMapper = {
     return {
       on,
       brightness: readBrightness(attributes.brightness),
-      color: COLOR_MODES.includes(mode) ? readColor(attributes.hs_color) : undefined,
+      color: HUE_MODES.includes(mode) ? readColor(attributes.hs_color) : undefined,
       kelvin: mode === 'color_temp' ? asNumber(attributes.color_temp_kelvin) : undefined,
     };
   },

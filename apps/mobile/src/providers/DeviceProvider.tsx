@@ -30,7 +30,7 @@ function createQueryClient() {
 }
 
 /** Everything that does not depend on which home is open. */
-export function AppProviders({ children }: { children: ReactNode }) {
+export function DeviceProvider({ children }: { children: ReactNode }) {
   const [services] = useState(pickServices);
   const [queryClient] = useState(createQueryClient);
   const [isReady, setIsReady] = useState(false);
