@@ -26,6 +26,9 @@ export function createConfigItems(client: HubClient, domain: 'scene' | 'automati
   const find = (configId: string) =>
     client.entities.list(domain).find((entity) => isItem(entity, configId));
 
+  /** Config ids by content, of new items that may have reached the hub although their save failed. */
+  const unanswered = new Map<string, string>();
+
   /** The hub replies first and reloads after, so listening starts before the write. */
   async function writeAndWait(write: () => Promise<unknown>, isDone: (c: EntityChange) => boolean) {
     let stop = () => {};
@@ -68,10 +71,16 @@ export function createConfigItems(client: HubClient, domain: 'scene' | 'automati
 
     save,
 
-    /** Saves a new item. One that the hub does not load is taken out again, so a retry is no duplicate. */
-    async create(config: Record<string, unknown>, configId = mintConfigId()): Promise<HubEntity> {
+    /** Saves a new item. Trying again after a failure makes no duplicate. */
+    async create(config: Record<string, unknown>, chosenId?: string): Promise<HubEntity> {
+      const key = JSON.stringify(config);
+      const configId = chosenId ?? unanswered.get(key) ?? mintConfigId();
+      const arrived = unanswered.has(key) ? find(configId) : undefined;
+      unanswered.set(key, configId);
       try {
-        return await save(configId, config);
+        const entity = arrived ?? (await save(configId, config));
+        unanswered.delete(key);
+        return entity;
       } catch (error) {
         if (getFailure(error) === 'notLoaded') await client.rest('DELETE', pathOf(configId));
         throw error;
