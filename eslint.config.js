@@ -37,6 +37,11 @@ const MISSING_IN_HERMES = [
 const GESTURE_CALLBACK =
   'CallExpression[callee.property.name=/^on(Begin|Start|Update|Change|End|Finalize|Touches.+)$/] > :function';
 
+const BARE_SPACE = {
+  selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+  message: 'A phone takes no text outside a Text, and a browser hides the mistake.',
+};
+
 const ASSIGNS_IN_WORKLET = {
   selector: `${GESTURE_CALLBACK} :matches(AssignmentExpression > Identifier.left, UpdateExpression > Identifier)`,
   message:
@@ -100,7 +105,7 @@ module.exports = defineConfig([
     ignores: TEST_CODE,
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'no-restricted-syntax': ['error', ASSIGNS_IN_WORKLET],
+      'no-restricted-syntax': ['error', ASSIGNS_IN_WORKLET, BARE_SPACE],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: 'Hermes lacks it.' })),

@@ -15,11 +15,10 @@ export function TabTools({ floor }: { floor: FloorInView }) {
   return (
     <View style={styles.line}>
       <Later>
-        {' '}
         {tab === 'controls' && <TabToolsControls floor={floor} />}
         {tab === 'environment' && <TabToolsEnvironment />}
         {tab === 'security' && <TabToolsSecurity />}
-      </Later>{' '}
+      </Later>
     </View>
   );
 }

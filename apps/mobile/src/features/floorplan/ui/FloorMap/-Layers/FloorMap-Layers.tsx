@@ -42,7 +42,6 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
     <>
       <FloorMapGround frame={frame} floor={geometry} isTinted={tab === 'environment'} />
       <Later>
-        {' '}
         {isEvening &&
           (tab === 'controls' || tab === 'ai') &&
           rooms.map((shape) => {
