@@ -37,3 +37,10 @@ test('a flood is read ten times a second, and the next lone message at once', ()
   gate.pass('lone');
   expect(moments).toContain(Date.now());
 });
+
+test('messages do not pile up while timers stand still', () => {
+  const take = jest.fn();
+  const gate = createFloodGate(take);
+  for (let sent = 0; sent < 10_000; sent++) gate.pass(sent);
+  expect(take.mock.calls.length).toBeGreaterThan(9500);
+});

@@ -1,5 +1,7 @@
 const WINDOW_MS = 100;
 const MOST_AT_ONCE = 8;
+/** Android stops timers in the background, while the socket goes on. */
+const MOST_HELD = 500;
 
 /**
  * Passes messages on as they come, and in a flood a window's worth together, in order. Reading
@@ -11,6 +13,7 @@ export function createFloodGate<Message>(take: (message: Message) => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function release() {
+    clearTimeout(timer);
     const due = held;
     const isFlooded = due.length > MOST_AT_ONCE;
     held = [];
@@ -24,6 +27,7 @@ export function createFloodGate<Message>(take: (message: Message) => void) {
       timer ??= setTimeout(release, WINDOW_MS);
       if (++count > MOST_AT_ONCE) held.push(message);
       else take(message);
+      if (held.length >= MOST_HELD) release();
     },
     /** Drops what is held. */
     close: () => clearTimeout(timer),
