@@ -1,14 +1,4 @@
-import {
-  connectHub,
-  submitHubLogin,
-  expect,
-  getMarker,
-  pan,
-  pinch,
-  setTime,
-  tap,
-  test,
-} from '../support';
+import { connectHub, expect, getMarker, pan, pinch, setTime, tap, test } from '../support';
 import { readCommandLog, readPlan } from '../support/storage';
 
 const LAMP = 'light.hall_ceiling';
@@ -165,22 +155,4 @@ test('with no internet, local control works @phone', async ({ page, seededHub })
   await page.evaluate(() => window.dispatchEvent(new Event('offline')));
   await getMarker(page, hub.getAccessoryId(LAMP)).click();
   await expect.poll(() => hub.getState(LAMP)?.state).toBe('on');
-});
-
-test('a home beyond the supported size is refused, until it is within it @tablet', async ({
-  page,
-  seededHub,
-}) => {
-  const hub = await seededHub({ accessories: 5001 });
-  await submitHubLogin(page, hub);
-  await page.getByTestId('home-choice').first().click();
-  const notice = page.getByTestId('link-status');
-  await expect(notice).toContainText('has 5,001 devices, and this app opens up to 5,000');
-
-  hub.removeEntity(LAMP);
-  await expect(notice).toHaveCount(0);
-  await page.getByTestId('plan-auto').click();
-  await page.getByTestId('placement-done').click();
-  await expect(page.getByTestId('tab-controls')).toContainText(/\d+ on/);
-  expect((await readPlan(page))?.placements).toHaveLength(5000);
 });

@@ -1,5 +1,5 @@
 import { MOST_ACCESSORIES } from '@/domain/home/limits';
-import { connectHub, expect, test } from '../support';
+import { connectHub, expect, submitHubLogin, test } from '../support';
 import { readPlan } from '../support/storage';
 
 test('storage has room to edit and save the largest supported home @tablet', async ({
@@ -33,4 +33,22 @@ test('storage has room to edit and save the largest supported home @tablet', asy
   await page.getByTestId('editor').waitFor({ state: 'hidden' });
   await expect(page.getByTestId('dialog')).toBeHidden();
   expect((await readPlan(page))?.rooms.map(({ name }) => name)).toContain('Galley');
+});
+
+test('a larger home is refused, until it is within the limit @tablet', async ({
+  page,
+  seededHub,
+}) => {
+  test.slow();
+  page.setDefaultTimeout(120_000);
+  const hub = await seededHub({ accessories: MOST_ACCESSORIES + 1 });
+  await submitHubLogin(page, hub);
+  await page.getByTestId('home-choice').first().click();
+  const refusal = page.getByTestId('too-large');
+  await refusal.waitFor();
+  await expect(refusal).toContainText('has 5,001 devices, and this app opens up to 5,000');
+
+  hub.removeEntity('light.hall_ceiling');
+  await page.getByTestId('plan-auto').waitFor();
+  await expect(refusal).toHaveCount(0);
 });

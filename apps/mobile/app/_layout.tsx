@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { ControlsHost } from '@/features/accessories';
-import { PermissionGate, Welcome } from '@/features/onboarding';
+import { PermissionGate, SizeGate, Welcome } from '@/features/onboarding';
 import { IdleWatcher } from '@/features/rest';
 import { AppFrame, PromptHost, ScreenGate } from '@/features/shell';
 import { DeviceProvider, HomeProvider } from '@/providers';
@@ -15,15 +15,17 @@ export default function AppRoot() {
       <OverlayProvider overlay={<PromptHost />}>
         <HomeProvider fallback={<Welcome />}>
           <PermissionGate>
-            <IdleWatcher>
-              <AppFrame>
-                <Stack
-                  screenOptions={{ headerShown: false }}
-                  screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
-                />
-                <ControlsHost />
-              </AppFrame>
-            </IdleWatcher>
+            <SizeGate>
+              <IdleWatcher>
+                <AppFrame>
+                  <Stack
+                    screenOptions={{ headerShown: false }}
+                    screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
+                  />
+                  <ControlsHost />
+                </AppFrame>
+              </IdleWatcher>
+            </SizeGate>
           </PermissionGate>
         </HomeProvider>
       </OverlayProvider>

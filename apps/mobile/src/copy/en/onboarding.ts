@@ -43,6 +43,11 @@ export const onboarding = {
     confirm: 'Send it anyway',
   },
   pickHome: 'Pick your home',
+  tooLarge: {
+    title: 'This home is too large',
+    message:
+      'It has {{has}} devices, and this app opens up to {{most}}. Hide or disable some in Home Assistant, and it opens by itself.',
+  },
   denied: {
     title: 'The app needs your permission',
     hub: 'Your hub refused the access token. Without a valid one, the app cannot see or control your devices.',

@@ -11,8 +11,6 @@ export const shell = {
     connecting: 'Connecting to your home…',
     lost: 'Disconnected from your home. What you see is out of date.',
     failed: 'Your home did not list its devices.',
-    tooLarge:
-      'Your home has {{has}} devices, and this app opens up to {{most}}. Hide or disable some in Home Assistant.',
   },
   storage: {
     title: 'About your saved data',

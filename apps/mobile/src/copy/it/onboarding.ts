@@ -47,6 +47,11 @@ export const onboarding: typeof english = {
     confirm: 'Invia comunque',
   },
   pickHome: 'Scegli la tua casa',
+  tooLarge: {
+    title: 'Questa casa è troppo grande',
+    message:
+      'Ha {{has}} dispositivi e questa app ne apre fino a {{most}}. Nascondine o disabilitane alcuni in Home Assistant e si aprirà da sola.',
+  },
   denied: {
     title: 'L’app ha bisogno del tuo permesso',
     hub: 'L’hub ha rifiutato il token di accesso. Senza un token valido l’app non può vedere né comandare i tuoi dispositivi.',

@@ -13,8 +13,6 @@ export const shell: typeof english = {
     connecting: 'Connessione alla casa…',
     lost: 'Connessione con la casa interrotta. Ciò che vedi non è aggiornato.',
     failed: 'La casa non ha elencato i suoi dispositivi.',
-    tooLarge:
-      'La tua casa ha {{has}} dispositivi e questa app ne apre fino a {{most}}. Nascondine o disabilitane alcuni in Home Assistant.',
   },
   storage: {
     title: 'I tuoi dati salvati',

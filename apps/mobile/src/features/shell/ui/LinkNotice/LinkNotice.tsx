@@ -2,9 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOST_ACCESSORIES } from '@/domain/home/limits';
 import { useFormat } from '@/hooks/useFormat';
-import { useDirectory } from '@/hooks/useHome';
 import { useSession } from '@/hooks/useSession';
 import { SPACE, usePalette } from '@/theme';
 import { useAnnouncement } from '@/ui/Announce';
@@ -16,15 +14,11 @@ import type { LinkProblem } from '../../lib/useLinkProblem';
 import { styles } from './LinkNotice.styles';
 
 export function LinkNotice({ problem }: { problem: LinkProblem }) {
-  const { t, number } = useFormat();
-  const { refusedCount = 0 } = useDirectory();
+  const { t } = useFormat();
   const { id, platform } = useSession();
   const queryClient = useQueryClient();
   const { top, left, right } = useSafeAreaInsets();
-  const text = t(`shell.link.${problem}`, {
-    has: number(refusedCount),
-    most: number(MOST_ACCESSORIES),
-  });
+  const text = t(`shell.link.${problem}`);
   useAnnouncement(text);
   const look = {
     backgroundColor: usePalette().warningTint,

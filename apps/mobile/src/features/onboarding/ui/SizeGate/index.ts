@@ -1,0 +1,1 @@
+export { SizeGate } from './SizeGate';
