@@ -31,9 +31,6 @@ interface RoomCardsProps {
   empty: ReactElement | null;
 }
 
-/** A longer list keeps one screen of cards on either side, since each of them follows live changes. */
-const MOST_LINES_KEPT = 20;
-
 /** Draws only the cards near the screen, so that a large home opens as fast as a small one. */
 export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
   const { sections, isArranging, openRoom, onOpen } = props;
@@ -78,7 +75,7 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
       ListEmptyComponent={props.empty}
       initialNumToRender={isArranging ? 12 : 3}
       maxToRenderPerBatch={2}
-      windowSize={lines.length > MOST_LINES_KEPT ? 3 : 9}
+      windowSize={9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
