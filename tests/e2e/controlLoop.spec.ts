@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, getMarker, longPress, openDemo, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  getMarker,
+  longPress,
+  openDemo,
+  stopClock,
+  test,
+} from '../support';
 import { readCommandLog } from '../support/storage';
 
 const LIT = ['living-ceiling', 'living-floor-lamp', 'kitchen-ceiling', 'hall-light'];
@@ -50,11 +58,11 @@ test('acceptance 5: "Turn off all" takes the four lit lamps, and undo restores t
   await page.getByTestId('turn-off-all').click();
   for (const id of LIT) await expect(getMarker(page, id)).not.toBeChecked();
   await expect(page.getByTestId('toast')).toContainText('Turned off 4 devices');
-  await expect
-    .poll(async () => (await readCommandLog(page)).map(({ source }) => source))
-    .toEqual(LIT.map(() => 'filterOff'));
 
   await page.getByTestId('undo').click();
+  await expect
+    .poll(async () => (await readCommandLog(page)).map(({ source, change }) => [source, change.on]))
+    .toEqual([false, true].flatMap((on) => LIT.map(() => ['filterOff', on])));
   for (const id of LIT) await expect(getMarker(page, id)).toBeChecked();
   await expect(getMarker(page, 'hall-light')).toHaveAccessibleName('Hall light, 40%');
 });
@@ -90,8 +98,11 @@ test('a lock opens only after a yes, and shows no result before the platform doe
   expect(await readCommandLog(page)).toEqual([]);
 
   await controls.getByTestId('unlock').click();
+  // On a stopped clock, so that a slow machine cannot miss the wait.
+  await stopClock(page);
   await page.getByTestId('dialog-confirm').click();
   await expect(controls).toContainText('Unlocking…');
+  await page.clock.resume();
   await expect(controls).toContainText('Unlocked', { timeout: 10_000 });
 });
 

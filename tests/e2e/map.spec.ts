@@ -72,8 +72,9 @@ test('in the evening a lamp lights its own room and no other', async ({ page }) 
     getLightness(await readColour(page, await besideLabel(page, key), 1));
   const dark = await lightOf('garage');
   expect(dark).toBeLessThan(0.25);
+  await expect.poll(() => lightOf('kitchen')).toBeGreaterThan(dark + 0.03);
+  expect(await lightOf('garage')).toBe(dark);
   expect(await lightOf('study')).toBe(dark);
-  expect(await lightOf('kitchen')).toBeGreaterThan(dark + 0.03);
 
   await getMarker(page, 'kitchen-ceiling').click();
   await expect.poll(() => lightOf('kitchen')).toBe(dark);

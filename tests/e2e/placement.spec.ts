@@ -1,5 +1,6 @@
 import { expect, expectAccessible, getMarker, test } from '../support';
 import { drawRectangle, openEmptyEditor } from '../support/drawing';
+import { refusePlanWrites } from '../support/storage';
 
 test('laying out the rooms leads through placement, with everything placed', async ({
   page,
@@ -26,23 +27,14 @@ test('a placement that cannot be stored is reported and taken back @phone', asyn
   const progress = page.getByTestId('placement-progress');
   await expect(progress).toHaveText(/^0 of/);
 
-  const storage = await page.evaluateHandle(() => {
-    const { setItem } = Storage.prototype;
-    const control = { isFull: true };
-    Storage.prototype.setItem = function (key, value) {
-      if (control.isFull && key.includes('/plan/'))
-        throw new DOMException('Full', 'QuotaExceededError');
-      setItem.call(this, key, value);
-    };
-    return control;
-  });
+  const makeRoom = await refusePlanWrites(page);
   await page.getByTestId('place-room').click();
   await expect(page.getByText('could not be saved')).toBeVisible();
   await page.getByRole('button', { name: 'OK' }).click();
   await expect(progress).toHaveText(/^0 of/);
   await expect(page.getByTestId('placement-undo')).toBeDisabled();
 
-  await storage.evaluate((control) => (control.isFull = false));
+  await makeRoom();
   await page.getByTestId('place-room').click();
   await expect(progress).toHaveText(/^(\d+) of \1 placed/);
   await page.getByTestId('placement-undo').click();

@@ -7,6 +7,7 @@ import {
   hold,
   longPress,
   openDemo,
+  stopClock,
   readColour,
   tap,
   test,
@@ -65,7 +66,7 @@ test('the waking tap, double tap, long press or swipe never reaches the map', as
   };
   // On a stopped clock, so that a slow machine cannot draw it out into two single taps.
   const doubleTap = async () => {
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+    await stopClock(page);
     await page.mouse.click(overButton.x, overButton.y);
     await page.clock.runFor(200);
     await page.mouse.click(overButton.x, overButton.y);

@@ -1,4 +1,5 @@
 import { expect, getMarker, openDemo, test } from '../support';
+import { refusePlanWrites } from '../support/storage';
 
 test("the demo's plan can be emptied, and that can be undone @phone", async ({ page }) => {
   await openDemo(page, { route: '/settings' });
@@ -12,13 +13,7 @@ test('an empty plan that cannot be stored leaves the furnished one in use @phone
   page,
 }) => {
   await openDemo(page, { route: '/settings' });
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = function (key, value) {
-      if (key.includes('/plan/')) throw new DOMException('Full', 'QuotaExceededError');
-      setItem.call(this, key, value);
-    };
-  });
+  await refusePlanWrites(page);
   await page.getByTestId('demo-empty-plan').click();
   await page.getByRole('button', { name: 'OK', exact: true }).click();
 

@@ -27,6 +27,11 @@ export async function setTime(page: Page, time: string): Promise<number> {
   return instant.valueOf();
 }
 
+/** Holds the page's timers until `page.clock.resume()`. It can stop only at a time still to come. */
+export async function stopClock(page: Page): Promise<void> {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+}
+
 /** From a fresh install to the demo home's map, and on to `route` if there is one. */
 export async function openDemo(
   page: Page,

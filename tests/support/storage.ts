@@ -27,3 +27,16 @@ export async function storeDemoPlan(page: Page, plan: Floorplan): Promise<void> 
   const text = JSON.stringify({ revision: 1, slots: [0, 1], value: { plan } });
   await page.evaluate((value) => localStorage.setItem('floorplan/demo/plan/v1/0', value), text);
 }
+
+/** Has storage refuse the plan, as a full one would, until the result is called. */
+export async function refusePlanWrites(page: Page): Promise<() => Promise<void>> {
+  const restore = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key.includes('/plan/')) throw new DOMException('Full', 'QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+    return () => void (Storage.prototype.setItem = setItem);
+  });
+  return () => restore.evaluate((call) => call());
+}
