@@ -1,5 +1,5 @@
-// Metro does not tree-shake, so one import from a library brings all of it. The web build leaves
-// out these parts, which the app never runs. To use one of them, delete its line.
+// Metro does not tree-shake, so one import from a library brings all of it. The production web
+// build leaves out these parts, which it never runs. To use one of them, delete its line.
 const UNUSED = {
   'clipper2-ts/dist': ['Minkowski', 'RectClip', 'Triangulation'],
   // Only the navigator's own tab bar and headers mix colours, and the app draws its own.
