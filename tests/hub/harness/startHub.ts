@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { findFreePort } from '../../support/freePort';
 import {
   describeTestDevices,
   LOOPBACK,
@@ -25,14 +24,6 @@ export interface RunningHub extends Hub {
   verify(): Promise<void>;
   /** Ends the hub and deletes its data. */
   stop(): Promise<void>;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, LOOPBACK);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** Boots a fresh Home Assistant, and resolves once it is onboarded and running. */
