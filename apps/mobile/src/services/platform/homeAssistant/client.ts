@@ -24,10 +24,15 @@ export function createClient({ link, mirror, token, emit, onLive }: ClientParts)
 
   async function send<Result>(message: HubMessage, timeoutMs?: number): Promise<Result> {
     const session = link.getSession();
-    return session.send<Result>(message, timeoutMs).catch((error: unknown) => {
+    try {
+      return await session.send<Result>(message, timeoutMs);
+    } catch (error) {
       if (getFailure(error) === 'timeout') link.suspect();
       throw error;
-    });
+    } finally {
+      // The hub sends a call's effects before its reply, and callers count on that order.
+      mirror.takeHeldChanges();
+    }
   }
 
   return {

@@ -8,18 +8,18 @@ const MOST_HELD = 500;
  * twenty in one go costs far less than waking up to read each.
  */
 export function createFloodGate<Message>(take: (message: Message) => void) {
-  let held: Message[] = [];
+  const held: Message[] = [];
   let count = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  const flush = () => held.splice(0).forEach((message) => take(message));
+
   function release() {
     clearTimeout(timer);
-    const due = held;
-    const isFlooded = due.length > MOST_AT_ONCE;
-    held = [];
+    const isFlooded = held.length > MOST_AT_ONCE;
     count = isFlooded ? MOST_AT_ONCE : 0;
     timer = isFlooded ? setTimeout(release, WINDOW_MS) : undefined;
-    due.forEach((message) => take(message));
+    flush();
   }
 
   return {
@@ -29,7 +29,12 @@ export function createFloodGate<Message>(take: (message: Message) => void) {
       else take(message);
       if (held.length >= MOST_HELD) release();
     },
+    /** Passes on what is held, ahead of its time. */
+    flush,
     /** Drops what is held. */
-    close: () => clearTimeout(timer),
+    close() {
+      clearTimeout(timer);
+      held.length = 0;
+    },
   };
 }

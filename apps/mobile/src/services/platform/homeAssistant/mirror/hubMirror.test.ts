@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createFakeHub, type FakeState } from '../fakeHub.fixture';
+import { createFakeHub, ROUND_TRIP_MS, type FakeState } from '../fakeHub.fixture';
 
 const pass = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const row = (entity_id: string, fields: object = {}) => ({
@@ -220,4 +220,32 @@ it('passes over malformed entities, rows and events', async () => {
   });
   await fc.assert(property, { seed: 11, numRuns: 60 });
   expect(logged).not.toHaveBeenCalled();
+});
+
+describe('in a flood of changes', () => {
+  async function flood() {
+    const lamps = Array.from({ length: 30 }, (_, n) => ({
+      entity_id: `light.d${n}`,
+      state: 'off',
+    }));
+    const hub = createFakeHub(lamps);
+    const attached = await hub.connect();
+    for (const { entity_id } of lamps) hub.setState(entity_id, 'on');
+    return attached;
+  }
+
+  it('a reply does not overtake the changes that the hub sent before it', async () => {
+    const { platform, changes } = await flood();
+    const seenAtReply = platform
+      .setState('entity:light.d29', { on: true })
+      .then(() => changes.length);
+    await pass(1);
+    expect(await seenAtReply).toBe(30);
+  });
+
+  it('a list holds every change that has arrived', async () => {
+    const { list } = await flood();
+    await jest.advanceTimersByTimeAsync(ROUND_TRIP_MS);
+    expect((await list()).filter(({ state }) => state.on)).toHaveLength(30);
+  });
 });

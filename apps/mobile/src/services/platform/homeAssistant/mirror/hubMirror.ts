@@ -39,8 +39,10 @@ export function createHubMirror({ onAccessory, onTopic }: MirrorListeners) {
   let session: Session | null = null;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   let refreshing = Promise.resolve();
+  let takeHeldChanges = () => {};
 
   function rebuild(registries: Registries) {
+    takeHeldChanges();
     const before = directory;
     const awaitsRows = outdated.has('entities');
     const sources = { registries, entities: states.reader, remembered, awaitsRows };
@@ -88,6 +90,7 @@ export function createHubMirror({ onAccessory, onTopic }: MirrorListeners) {
   function followStates(over: Session): Promise<void> {
     return new Promise((resolve, reject) => {
       const changes = createFloodGate(states.takeChanges);
+      takeHeldChanges = changes.flush;
       void over.ended.then(changes.close);
       let hasSnapshot = false;
       const take = (event: unknown) => {
@@ -127,8 +130,14 @@ export function createHubMirror({ onAccessory, onTopic }: MirrorListeners) {
       return directory;
     },
 
-    /** Resolves once the registry changes heard of so far are in the directory. */
-    settle: () => (refreshTimer === undefined ? refreshing : refreshNow()),
+    /** Takes in the states that a flood has held back. */
+    takeHeldChanges: () => takeHeldChanges(),
+
+    /** Resolves once the state and registry changes heard of so far are in the directory. */
+    settle() {
+      takeHeldChanges();
+      return refreshTimer === undefined ? refreshing : refreshNow();
+    },
 
     /** Everything is asked for at once, so catching up with a running hub takes one round trip. */
     async sync(over: Session): Promise<void> {
