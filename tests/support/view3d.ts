@@ -11,6 +11,9 @@ type Match = (pixel: Rgb, wanted: Rgb) => boolean;
 
 const CHANNELS = ['r', 'g', 'b'] as const;
 const LEAST_PIXELS = 60;
+/** Wider than a table, which may stand just under a room's label. */
+const FLOOR_PATCH = { drop: 15, aspect: 2 };
+const OPENING_PATCH = { drop: 20, aspect: 1 };
 
 const total = ({ r, g, b }: Rgb) => r + g + b;
 
@@ -24,17 +27,18 @@ const hasHue: Match = (pixel, wanted) =>
 const hasColour: Match = (pixel, wanted) =>
   CHANNELS.every((key) => Math.abs(pixel[key] - wanted[key]) < 22);
 
-/** The name of the colour that covers most of a square, if any covers enough. */
+/** The name of the colour that covers most of a patch under a label, if any covers enough. */
 async function findColour(
   label: Locator,
-  drop: number,
+  { drop, aspect }: { drop: number; aspect: number },
   colours: Record<string, string>,
   matches: Match,
 ) {
   const page = label.page();
   const { x, y } = await getCentre(label);
-  const size = page.viewportSize()!.width / 18;
-  const clip = { x: x - size / 2, y: y + drop, width: size, height: size };
+  const height = page.viewportSize()!.width / 18;
+  const width = aspect * height;
+  const clip = { x: x - width / 2, y: y + drop, width, height };
   const { data } = PNG.sync.read(await page.screenshot({ clip, scale: 'css' }));
   const tallies = Object.entries(colours).map(([name, hex]) => {
     const wanted = colord(hex).toRgb();
@@ -54,13 +58,13 @@ export const getLabel = (page: Page, name: RegExp) =>
 /** By day, from above: the floor just under a room's label. */
 export async function expectTint(label: Locator, tint: 'cold' | 'comfortable' | 'warm' | 'noData') {
   const { cold, comfortable, warm, noData } = COMFORT_COLORS.light;
-  const find = () => findColour(label, 15, { cold, comfortable, warm, noData }, hasHue);
+  const find = () => findColour(label, FLOOR_PATCH, { cold, comfortable, warm, noData }, hasHue);
   await expect.poll(find, { timeout: 20_000 }).toBe(tint);
 }
 
 /** By day: the door or window that hangs under a label. */
 export async function expectOpening(label: Locator, status: 'open' | 'secure' | 'silent') {
   const { open, secure, silent } = PLAN_COLORS.light;
-  const find = () => findColour(label, 20, { open, secure, silent }, hasColour);
+  const find = () => findColour(label, OPENING_PATCH, { open, secure, silent }, hasColour);
   await expect.poll(find, { timeout: 20_000 }).toBe(status);
 }
