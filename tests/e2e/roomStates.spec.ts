@@ -149,3 +149,32 @@ test.describe('in Italian on a small phone', () => {
     await expectRoomy(page, 'room-details');
   });
 });
+
+test('a card that a flood held back catches up when scrolled to, and when it ends @phone', async ({
+  page,
+  seededHub,
+}) => {
+  const hub = await seededHub({ accessories: 100 });
+  const farLamp = 'light.bathroom_ceiling';
+  const getTile = (lamp: string) => page.getByTestId(`tile-${hub.getAccessoryId(lamp)}`);
+  for (const lamp of [LAMP, farLamp]) hub.setState(lamp, 'off');
+  await connectHub(page, hub);
+  await page.getByTestId('nav-rooms').click();
+  await expect(getTile(farLamp)).not.toBeChecked();
+  await expect(getTile(farLamp)).not.toBeInViewport();
+
+  let sent = 0;
+  const flood = setInterval(() => hub.setState('sensor.hall_humidity', `${40 + (sent++ % 9)}`), 4);
+  try {
+    await expect.poll(() => sent).toBeGreaterThan(400);
+    for (const lamp of [farLamp, LAMP]) hub.setState(lamp, 'on');
+    await expect(getTile(LAMP)).toBeChecked();
+    await getTile(farLamp).scrollIntoViewIfNeeded();
+    await expect(getTile(farLamp)).toBeChecked();
+    hub.setState(LAMP, 'off');
+  } finally {
+    clearInterval(flood);
+  }
+  await expect(getTile(LAMP)).not.toBeChecked();
+  await expect(getTile(LAMP)).not.toBeInViewport();
+});

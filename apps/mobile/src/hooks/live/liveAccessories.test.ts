@@ -61,3 +61,20 @@ test('a tap reaches its own marker at once, and summaries just after', () => {
   jest.advanceTimersByTime(50);
   expect(onSummary).toHaveBeenCalledTimes(1);
 });
+
+test('only a lasting stream counts as a flood, and only while it lasts', () => {
+  const { live } = watch();
+  const reports: boolean[] = [];
+  live.flood.subscribe((isFlooded) => reports.push(isFlooded));
+  for (let step = 1; step <= 100; step++) live.receive(lamp('a', step));
+  jest.runAllTimers();
+  expect(reports).toEqual([]);
+
+  for (let step = 1; step <= 200; step++) {
+    live.receive(lamp('a', step / 2));
+    jest.advanceTimersByTime(5);
+  }
+  expect(reports).toEqual([true]);
+  jest.runAllTimers();
+  expect(reports).toEqual([true, false]);
+});

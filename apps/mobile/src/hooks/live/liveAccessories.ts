@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import type { Accessory, StateChange } from '@/domain/accessory/accessory.typings';
 import { guardsHome } from '@/domain/accessory/accessoryRules';
 import { applyChange } from '@/domain/accessory/stateChange';
@@ -21,6 +23,8 @@ export const AFTER_PAINT_MS = 30;
 export class LiveAccessories {
   /** Rises with each publication. */
   version = 0;
+  /** True while changes keep pouring in. */
+  readonly flood = createStore(() => false);
 
   private reported = new Map<string, Accessory>();
   private readonly pending = new Map<string, StateChange[]>();
@@ -28,7 +32,11 @@ export class LiveAccessories {
   private readonly waiting = new Set<string>();
   private readonly devices = new ListenerIndex();
   private readonly summaries = new ListenerIndex();
-  private readonly devicePacer = new Pacer((changes) => this.publishWaiting(changes), 750);
+  private readonly devicePacer = new Pacer(
+    (changes) => this.publishWaiting(changes),
+    750,
+    (isFlooded) => this.flood.setState(isFlooded),
+  );
   private readonly summaryPacer = new Pacer(() => this.summaries.flush(), 1500);
   private isLinked = false;
 

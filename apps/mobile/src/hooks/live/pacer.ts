@@ -14,6 +14,8 @@ export class Pacer {
     /** Is told how many changes it covers. */
     private readonly job: (changes: number) => void,
     private readonly longestGapMs: number,
+    /** Is told at each turn whether the batches are far apart. */
+    private readonly onPace?: (isFlooded: boolean) => void,
   ) {}
 
   request(changes = 1): void {
@@ -37,10 +39,11 @@ export class Pacer {
     const { changes } = this;
     this.timer = null;
     this.changes = 0;
-    if (changes === 0) return;
+    if (changes === 0) return this.onPace?.(false);
     const flood = Math.min(1, (1000 * changes) / lastGapMs / FLOOD_PER_SECOND);
     const gapMs = Math.max(SHORTEST_GAP_MS, Math.min(2 * lastGapMs, flood * this.longestGapMs));
     this.timer = setTimeout(() => this.run(gapMs), gapMs);
+    this.onPace?.(gapMs > this.longestGapMs / 2);
     this.job(changes);
   }
 }

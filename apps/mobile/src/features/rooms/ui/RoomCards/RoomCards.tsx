@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { isPlace } from '@/domain/rooms/roomOrder';
@@ -12,7 +12,9 @@ import {
 } from '../../lib/overviewLines';
 import { ArrangeRow } from '../ArrangeRow';
 import { RoomCard } from '../RoomCard';
+import { RoomCardsGate } from './-Gate';
 import { styles } from './RoomCards.styles';
+import { trackSight } from './trackSight';
 
 interface RoomCardsProps {
   /** By floor. */
@@ -39,8 +41,9 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
     const movable = sections.filter(({ cards }) => cards.some(({ room }) => isPlace(room)));
     return listOverviewLines(isArranging ? movable : sections, columns);
   }, [sections, isArranging, columns]);
+  const [{ sight, onViewableItemsChanged }] = useState(trackSight);
 
-  function renderLine({ item }: { item: OverviewLine }) {
+  function renderLine({ item, index }: { item: OverviewLine; index: number }) {
     if (item.type === 'title') {
       return (
         <View style={styles.title}>
@@ -49,20 +52,22 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
       );
     }
     return (
-      <View style={styles.line}>
-        {item.cards.map(({ room, pickedIds }) =>
-          isArranging ? (
-            <ArrangeRow key={room.key} room={room} ends={item.ends} />
-          ) : (
-            <View key={room.key} style={styles.cell}>
-              <RoomCard room={room} pickedIds={pickedIds} openRoom={openRoom} onOpen={onOpen} />
-            </View>
-          ),
-        )}
-        {Array.from({ length: columns - item.cards.length }, (_, index) => (
-          <View key={index} style={styles.cell} />
-        ))}
-      </View>
+      <RoomCardsGate index={index} sight={sight}>
+        <View style={styles.line}>
+          {item.cards.map(({ room, pickedIds }) =>
+            isArranging ? (
+              <ArrangeRow key={room.key} room={room} ends={item.ends} />
+            ) : (
+              <View key={room.key} style={styles.cell}>
+                <RoomCard room={room} pickedIds={pickedIds} openRoom={openRoom} onOpen={onOpen} />
+              </View>
+            ),
+          )}
+          {Array.from({ length: columns - item.cards.length }, (_, index) => (
+            <View key={index} style={styles.cell} />
+          ))}
+        </View>
+      </RoomCardsGate>
     );
   }
 
@@ -71,6 +76,7 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
       testID="room-list"
       data={lines}
       renderItem={renderLine}
+      onViewableItemsChanged={onViewableItemsChanged}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.empty}
       initialNumToRender={isArranging ? 12 : 3}

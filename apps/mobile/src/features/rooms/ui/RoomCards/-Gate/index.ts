@@ -1,0 +1,1 @@
+export { RoomCardsGate } from './RoomCards-Gate';
