@@ -149,6 +149,12 @@ export interface AccessoryTraits {
   code?: { format: 'number' | 'text'; toSecure: boolean };
   /** Stands for other accessories, so it is left out of counts, bulk actions and undo. */
   group?: true;
+  /** What a group stands for, where the platform says. Some may not be listed themselves. */
+  memberIds?: string[];
+  /** A switch that works a garage door, a gate or a door. */
+  opener?: true;
+  /** A cover that is only presumed to be a blind. */
+  presumed?: true;
   /** A screen, status LED, setting or feature toggle that only looks like a light or outlet. */
   auxiliary?: true;
   /** Measures the air around it: not a fridge, a chip, a dew point or a weather feed. */

@@ -10,12 +10,14 @@ import type {
 const ENTRANCE_KINDS: readonly AccessoryKind[] = ['garage', 'gate', 'entry'];
 const LOW_BATTERY_PERCENT = 20;
 
+/** The second word of "ServerPlug" or "NASOutlet". */
+const RUN_TOGETHER = /\B[A-Z][a-z]{2}/g;
 const VITAL_NAME = new RegExp(
-  '(^|[^a-z])(' +
-    'fridge|refrigerator|freezer|router|modem|server|nas|ups|wi-?fi|network|internet|' +
-    'computer|pc|workstation|home ?assistant|aquarium|fish ?tank|sump|boiler|cpap|oxygen|medical|' +
-    'frigo|frigorifer[oi]|congelator[ei]|surgelator[ei]|acquari[oi]|caldaia|ossigeno|rete' +
-    ')s?($|[^a-z])',
+  'fridge|refrigerator|freezer|router|modem|network|internet|computer|workstation|boiler|' +
+    'home ?assistant|aquarium|fish ?tank|cpap|oxygen|medical|' +
+    'frigo|congelator|surgelator|acquari|caldaia|ossigeno|' +
+    // These also occur inside harmless words.
+    '(^|[^a-z])(server|nas|ups|wi-?fi|pc|sump|rete)s?($|[^a-z])',
 );
 
 /** The tap rule: a tap toggles these, and opens the controls of everything else. */
@@ -33,10 +35,18 @@ export function guardsHome(accessory: Pick<AccessoryInfo, 'type' | 'kind'>): boo
   return accessory.type === 'lock' || accessory.type === 'alarm' || isEntrance(accessory);
 }
 
+export function opensCover({ open, position = 0 }: StateChange): boolean {
+  return open === true || position > 0;
+}
+
 /** Such a change asks first by every path, and is never part of a bulk action or an undo. */
-export function letsPeopleIn(accessory: Pick<AccessoryInfo, 'kind'>, change: StateChange): boolean {
+export function letsPeopleIn(
+  accessory: Pick<AccessoryInfo, 'kind' | 'traits'>,
+  change: StateChange,
+): boolean {
   if (change.locked === false || change.alarm === 'disarmed') return true;
-  return isEntrance(accessory) && (change.open === true || (change.position ?? 0) > 0);
+  if (accessory.traits.opener) return change.on === true;
+  return isEntrance(accessory) && opensCover(change);
 }
 
 export function needsCode({ traits }: Pick<AccessoryInfo, 'traits'>, change: StateChange): boolean {
@@ -46,7 +56,8 @@ export function needsCode({ traits }: Pick<AccessoryInfo, 'traits'>, change: Sta
 
 /** The user's own choice wins; without one, an outlet is protected by what its name says. */
 export function isProtected(accessory: AccessoryInfo, choice: boolean | undefined): boolean {
-  return accessory.type === 'outlet' && (choice ?? VITAL_NAME.test(foldText(accessory.name)));
+  if (accessory.type !== 'outlet') return false;
+  return choice ?? VITAL_NAME.test(foldText(accessory.name.replace(RUN_TOGETHER, ' $&')));
 }
 
 /** Groups repeat their members, and screens and settings are not the home's devices. */

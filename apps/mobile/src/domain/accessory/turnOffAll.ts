@@ -17,7 +17,8 @@ export function joinsBulk(
   { settings, placedByUser }: Omit<BulkContext, 'types'>,
 ): boolean {
   const own = settings[accessory.id];
-  if (accessory.traits.group || isProtected(accessory, own?.protected)) return false;
+  const { group, opener } = accessory.traits;
+  if (group || opener || isProtected(accessory, own?.protected)) return false;
   if (accessory.kind !== 'switch') return isCounted(accessory);
   return own?.joinsBulk ?? (isCounted(accessory) && placedByUser.has(accessory.id));
 }

@@ -15,7 +15,10 @@ export function isLamp(accessory: AccessoryInfo): boolean {
 
 /** Never a garage door, a gate, a door or a window. */
 export function isShade(accessory: AccessoryInfo): boolean {
-  return (accessory.kind === 'blind' || accessory.kind === 'curtain') && isCounted(accessory);
+  const { kind, traits } = accessory;
+  // A nameless cover that only opens and closes is as likely to be a gate.
+  if (traits.presumed && !traits.position && !traits.tilt) return false;
+  return (kind === 'blind' || kind === 'curtain') && isCounted(accessory);
 }
 
 /** One change for each accessory that answers, can take it, and is not there already. */

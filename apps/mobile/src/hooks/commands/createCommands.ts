@@ -7,6 +7,7 @@ import type { HomePlatform } from '@/domain/platform/platform.typings';
 import { getFailure } from '@/domain/platform/platformError';
 import type { Scene } from '@/domain/routines/scene.typings';
 import { logCommands, logFailures } from '@/store/commandLogStore';
+import { useHomeSettingsStore } from '@/store/homeSettingsStore';
 import { useMapFocusStore } from '@/store/mapStore';
 import { ask, openControls, showToast } from '@/store/promptStore';
 
@@ -41,6 +42,10 @@ export function createCommands(
   tracker: CommandTracker,
 ): Commands {
   const isPreviewing = () => useMapFocusStore.getState().preview !== null;
+  const getRiskContext = () => ({
+    getAccessory: live.get,
+    settings: useHomeSettingsStore.getState().accessories,
+  });
 
   function reportFailure(name: string, failure: CommandFailure) {
     const reason = platform.getLink() === 'live' ? failure : 'unreachable';
@@ -79,7 +84,7 @@ export function createCommands(
       reportFailure(accessory.name, 'noResponse');
       return false;
     }
-    const question = getCommandQuestion(accessory, change);
+    const question = getCommandQuestion(accessory, change, getRiskContext());
     const answer = question ? await ask(question) : {};
     return answer !== null && dispatch([{ accessoryId, state: change }], source, answer.code);
   }
@@ -105,7 +110,7 @@ export function createCommands(
     if (isPreviewing()) return false;
     const steps = actions.flatMap((action) => {
       const accessory = live.get(action.accessoryId);
-      if (!accessory || getCommandQuestion(accessory, action.state)) return [];
+      if (!accessory || getCommandQuestion(accessory, action.state, getRiskContext())) return [];
       const back = captureState(accessory);
       return { ...action, back: back && !letsPeopleIn(accessory, back) ? back : null };
     });
@@ -121,7 +126,7 @@ export function createCommands(
 
   async function runScene(scene: Scene) {
     if (isPreviewing()) return false;
-    const question = getSceneQuestion(scene, live.get);
+    const question = getSceneQuestion(scene, getRiskContext());
     if (question && !(await ask(question))) return false;
     try {
       await platform.runScene(scene.id);

@@ -19,14 +19,22 @@ const KINDS: Record<string, CoverKind> = {
   gate: 'gate',
 };
 
-/** For covers without a class, so that a home-made garage door still asks before it opens. */
+/** The first match wins, so that a "Garage shutter" asks before it opens and a "Garage blind" does not. */
 const KINDS_BY_NAME: [RegExp, CoverKind][] = [
   [/\b(curtains?|drapes?|tend[ae])\b/, 'curtain'],
-  [/\b(blinds?|shades?|shutters?|windows?|tapparell[ae]|persian[ae]|finestr[ae])\b/, 'blind'],
-  [/\b(garage|basculante|box auto)\b/, 'garage'],
-  [/\b(gate|cancell(o|etto))\b/, 'gate'],
-  [/\b(door|port(a|one))\b/, 'entry'],
+  [/\b(blinds?|shades?|windows?|tapparell[ae]|persian[ae]|finestr[ae])\b/, 'blind'],
+  [/garage|\b(carport|basculant[ei]|sezional[ei]|saracinesc(a|he)|box auto)\b/, 'garage'],
+  [/\b(gates?|driveway|barrier|cancell([oi]|ett[oi])|sbarra)\b/, 'gate'],
+  [/\bshutters?\b/, 'blind'],
+  [/\b(doors?|port([ae]|on[ei]))\b/, 'entry'],
 ];
+
+function findKind(deviceClass: unknown, words: string): CoverKind | undefined {
+  const named = KINDS_BY_NAME.find(([name]) => name.test(words))?.[1];
+  // Roller relays call themselves shutters, whatever they drive.
+  if (deviceClass === 'shutter' && (named === 'garage' || named === 'gate')) return named;
+  return lookUp(KINDS, deviceClass) ?? named;
+}
 
 const STATES: Record<string, AccessoryState> = {
   open: { open: true },
@@ -36,19 +44,20 @@ const STATES: Record<string, AccessoryState> = {
 };
 
 export const cover: DomainMapper = {
-  describe: ({ attributes }, { words }) => ({
-    type: 'cover',
-    kind:
-      lookUp(KINDS, attributes.device_class) ??
-      KINDS_BY_NAME.find(([name]) => name.test(words))?.[1] ??
-      'blind',
-    traits: {
-      openClose: trait(supports(attributes, FEATURE.open | FEATURE.close)),
-      position: trait(supports(attributes, FEATURE.position)),
-      tilt: trait(supports(attributes, FEATURE.tilt)),
-      stop: trait(supports(attributes, FEATURE.stop | FEATURE.stopTilt)),
-    },
-  }),
+  describe({ attributes }, { words }) {
+    const kind = findKind(attributes.device_class, words);
+    return {
+      type: 'cover',
+      kind: kind ?? 'blind',
+      traits: {
+        openClose: trait(supports(attributes, FEATURE.open | FEATURE.close)),
+        position: trait(supports(attributes, FEATURE.position)),
+        tilt: trait(supports(attributes, FEATURE.tilt)),
+        stop: trait(supports(attributes, FEATURE.stop | FEATURE.stopTilt)),
+        presumed: trait(!kind),
+      },
+    };
+  },
 
   read: ({ state, attributes }) => ({
     ...lookUp(STATES, state),

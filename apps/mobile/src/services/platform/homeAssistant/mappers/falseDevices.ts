@@ -75,7 +75,10 @@ const OUTDOOR_ROOM = anyOf(
 /** Feeds and machines credit their source. So do these makers of room sensors. */
 const ROOM_SENSOR_MAKERS = /netatmo|awair|airthings|ecobee|sensorpush|foobot|kaiterra|abode/i;
 
-const GROUP_LISTS = ['entity_id', 'group_entities'];
+/** The entity ids that a group stands for, if it names them. */
+export function listGroupMembers(attributes: Record<string, unknown>): string[] | undefined {
+  return [attributes.entity_id, attributes.group_entities].find(Array.isArray)?.map(String);
+}
 
 export function isGroup(
   attributes: Record<string, unknown>,
@@ -85,7 +88,7 @@ export function isGroup(
     platform === 'group' ||
     attributes.is_hue_group === true ||
     attributes.is_deconz_group === true ||
-    GROUP_LISTS.some((key) => Array.isArray(attributes[key]))
+    listGroupMembers(attributes) !== undefined
   );
 }
 

@@ -139,8 +139,35 @@ describe('traits', () => {
     ['Cancello pedonale', 'gate'],
     ['Garage window blind', 'blind'],
     ['Tapparella porta cucina', 'blind'],
+    ['Garage roller shutter', 'garage'],
+    ['GarageDoor', 'garage'],
+    ['Front gates', 'gate'],
+    ['Driveway', 'gate'],
+    ['Doors', 'entry'],
+    ['Patio door shutter', 'blind'],
   ])('takes a cover of no class named %j for a %s', (name, kind) => {
     expect(map('cover', 'open', {}, { name })?.kind).toBe(kind);
+  });
+
+  it.each([
+    ['Garage door', 'garage'],
+    ['Cancello', 'gate'],
+    ['Garage window', 'blind'],
+    ['Patio door', 'blind'],
+  ])('takes a shutter named %j for a %s', (name, kind) => {
+    expect(map('cover', 'open', { device_class: 'shutter' }, { name })?.kind).toBe(kind);
+  });
+
+  it('only presumes a blind where neither class nor name says so', () => {
+    const isPresumed = (name: string) => map('cover', 'open', {}, { name })?.traits.presumed;
+    expect(['Serranda', 'Left blind'].filter(isPresumed)).toEqual(['Serranda']);
+  });
+
+  it('tells the relay of a gate from the lamp beside it', () => {
+    const relays = ['Garage door', 'Side gate relay', 'Cancello', 'Apriporta', 'Door release'];
+    const others = ['Gate floodlight', 'Luce cancello', 'Garage', 'Garage door Learn', 'Irrigate'];
+    const isOpener = (name: string) => map('switch', 'off', {}, { name })?.traits.opener;
+    expect([...relays, ...others].filter(isOpener)).toEqual(relays);
   });
 
   it.each([{ entity_id: ['light.a'] }, { group_entities: ['light.a'] }, { is_hue_group: true }])(

@@ -3,6 +3,7 @@ import type { TemperatureUnit } from '@/domain/home/home.typings';
 
 import { describeEntity, readState, type Judgements } from '../mappers';
 import { readUnit } from '../mappers/attributes';
+import { listGroupMembers } from '../mappers/falseDevices';
 import { asText } from '../wireValues';
 import type { HubEntity } from './entityStates';
 import type { EntityRow, Registries } from './registries';
@@ -75,13 +76,14 @@ export function createAccessoryBuilder(registries: Registries) {
     if (!shape) return null;
 
     const state = readState(entity.domain, entity, unit);
+    const memberIds = listGroupMembers(entity.attributes)?.map((id) => getStableId(registries, id));
     return {
       id: getStableId(registries, entity.entityId),
       name,
       type: shape.type,
       kind: shape.kind,
       roomPlatformId: roomName === undefined ? null : areaId,
-      traits: shape.traits,
+      traits: memberIds ? { ...shape.traits, memberIds } : shape.traits,
       state: reachable && batteries.length > 0 ? { ...state, ...readCharge(batteries) } : state,
       reachable,
       changedAt: entity.changedAt,

@@ -60,6 +60,16 @@ it.each(['safe_mode', 'recovery_mode'])('takes no census in %s', async (mode) =>
   expect(await (await hub.connect()).platform.takeCensus('home')).toBeNull();
 });
 
+it("names a group's members by their own ids", async () => {
+  const attributes = { entity_id: ['switch.fridge', 'switch.rowless'] };
+  const hub = createFakeHub(
+    [{ entity_id: 'switch.all', state: 'on', attributes }],
+    [row('switch.fridge', { hidden_by: 'integration' })],
+  );
+  const group = (await (await hub.connect()).list()).find(({ traits }) => traits.group);
+  expect(group?.traits.memberIds).toEqual(['id:switch.fridge', 'entity:switch.rowless']);
+});
+
 it('prunes an entity that vanished while the link was down', async () => {
   const hub = createFakeHub([{ entity_id: 'light.gone', state: 'on' }]);
   const { list, changes, events } = await hub.connect();
