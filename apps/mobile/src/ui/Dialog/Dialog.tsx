@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { usePalette } from '@/theme';
 
 import { Card } from '../Card';
 import { KeyboardAvoider } from '../Keyboard';
-import { SEE_THROUGH_MODAL } from '../Overlay';
 import { Text } from '../Text';
+import { DialogLayer } from './-Layer';
 import { styles } from './Dialog.styles';
 
 interface DialogProps {
@@ -23,7 +23,7 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const palette = usePalette();
   return (
-    <Modal {...SEE_THROUGH_MODAL} aria-label={title} onRequestClose={onDismiss}>
+    <DialogLayer title={title} onDismiss={onDismiss}>
       <KeyboardAvoider style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
           <Card testID="dialog" style={styles.card}>
@@ -35,6 +35,6 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
           </Card>
         </ScrollView>
       </KeyboardAvoider>
-    </Modal>
+    </DialogLayer>
   );
 }
