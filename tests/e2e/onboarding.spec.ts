@@ -48,6 +48,18 @@ test('a revoked token blocks the home, and a new one brings the same plan back @
   await expect(page.getByTestId('room-label-hall')).toBeVisible();
 });
 
+test('a token that was refused once can be tried again @phone', async ({ page, seededHub }) => {
+  const hub = await seededHub({ accessories: 13 });
+  await connectHub(page, hub);
+  hub.faults.denied = true;
+  hub.dropLinks();
+  await expect(page.getByTestId('permission-card')).toBeVisible();
+  hub.faults.denied = false;
+  await page.getByTestId('permission-card').getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByTestId('map')).toBeVisible();
+  await expect(page.getByTestId('link-status')).toHaveCount(0);
+});
+
 test('a bad address is named beside its field, and nothing typed is lost @phone', async ({
   page,
 }) => {

@@ -12,11 +12,13 @@ interface PermissionCardProps {
   source: 'hub' | 'demo';
   /** Asks for another token, or has the demo home allow access. */
   onMend(): void;
+  /** Offers the same token again: away from home, another hub can answer at the same address. */
+  onRetry?(): void;
   /** Back to the first screen. */
   onLeave(): void;
 }
 
-export function PermissionCard({ source, onMend, onLeave }: PermissionCardProps) {
+export function PermissionCard({ source, onMend, onRetry, onLeave }: PermissionCardProps) {
   const { t } = useTranslation();
   return (
     <Notice>
@@ -34,6 +36,7 @@ export function PermissionCard({ source, onMend, onLeave }: PermissionCardProps)
             )}
             onPress={onMend}
           />
+          {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
           <SystemSettingsButton />
           <Button variant="text" label={t('onboarding.connection.switch')} onPress={onLeave} />
         </EmptyState>

@@ -21,5 +21,12 @@ export function PermissionGate({ children }: { children: ReactNode }) {
   if (useLink() !== 'denied') return children;
   if (!hub) return <PermissionCard source="demo" onMend={allowDemo} onLeave={leave} />;
   if (isMending) return <SignInFlow known={hub} onLeave={() => setIsMending(false)} />;
-  return <PermissionCard source="hub" onMend={() => setIsMending(true)} onLeave={leave} />;
+  return (
+    <PermissionCard
+      source="hub"
+      onMend={() => setIsMending(true)}
+      onRetry={() => void selectHome(hub.homeId)}
+      onLeave={leave}
+    />
+  );
 }
