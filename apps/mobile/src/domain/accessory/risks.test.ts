@@ -1,7 +1,7 @@
 import { isShade } from '../rooms/roomActions';
 import { makeAccessory } from './accessory.fixture';
 import type { AccessoryKind, AccessoryTraits, StateChange } from './accessory.typings';
-import { findRisk, listRiskyMembers } from './risks';
+import { findRisk, listRiskyMembers, listRiskyTargets } from './risks';
 
 const make = (id: string, kind: AccessoryKind, traits: AccessoryTraits = {}) =>
   makeAccessory(id, kind, {}, { traits });
@@ -47,6 +47,25 @@ test('a scene that hides its targets is judged by the worst that each member cou
   const memberIds = ['Blind', 'Kettle', 'Relay', 'All covers', 'Upstairs', 'Kitchen'];
   const risky = listRiskyMembers({ memberIds, actions: null }, context);
   expect(risky?.map(({ id }) => id)).toEqual(['Relay', 'All covers', 'Kitchen']);
+});
+
+test('an automation is harmless only if its scene is known to be', () => {
+  const scene = { name: 'Scene', actions: null, editable: false, lastRunAt: null };
+  const scenes = [
+    { ...scene, id: 'tea', memberIds: ['Kettle'] },
+    { ...scene, id: 'leave', memberIds: ['Garage'] },
+    { ...scene, id: 'hue', memberIds: null },
+  ];
+  const list = (sceneId: string | null, accessoryId = 'Blind') =>
+    listRiskyTargets(
+      { sceneId, actions: [{ accessoryId, state: { open: true } }] },
+      scenes,
+      context,
+    )?.map(({ id }) => id);
+  expect([list(null), list('tea')]).toEqual([[], []]);
+  expect([list('leave'), list('leave', 'Garage')]).toEqual([['Garage'], ['Garage']]);
+  expect([list('hue'), list('not loaded')]).toEqual([undefined, undefined]);
+  expect(list('hue', 'Garage')).toEqual(['Garage']);
 });
 
 test("a room's Open passes over a nameless cover that only opens and closes", () => {

@@ -1,4 +1,5 @@
 import type { AccessorySettings } from '../rooms/homeSettings';
+import type { AutomationDraft } from '../routines/rule.schema';
 import type { Scene } from '../routines/scene.typings';
 import type { AccessoryInfo, StateChange } from './accessory.typings';
 import { guardsHome, isProtected, letsPeopleIn, opensCover } from './accessoryRules';
@@ -48,4 +49,19 @@ export function listRiskyMembers(
     return guardsHome(member) || WORST_CHANGES.some((change) => findRisk(member, change, context));
   };
   return memberIds?.flatMap((id) => context.getAccessory(id) ?? []).filter(isRisky) ?? null;
+}
+
+/** Of an automation and its scene. Null if none is known, but the scene could hide one. */
+export function listRiskyTargets(
+  { sceneId, actions }: Pick<AutomationDraft, 'sceneId' | 'actions'>,
+  scenes: readonly Scene[],
+  context: RiskContext,
+): AccessoryInfo[] | null {
+  const memberIds = actions.map(({ accessoryId }) => accessoryId);
+  const own = listRiskyMembers({ memberIds, actions }, context) ?? [];
+  if (sceneId === null) return own;
+  const scene = scenes.find(({ id }) => id === sceneId);
+  const inScene = scene && listRiskyMembers(scene, context);
+  if (!inScene) return own.length > 0 ? own : null;
+  return [...new Set([...inScene, ...own])];
 }

@@ -1,4 +1,4 @@
-import { isProtected, letsPeopleIn } from '@/domain/accessory/accessoryRules';
+import { listRiskyTargets } from '@/domain/accessory/risks';
 import type { AutomationDraft } from '@/domain/routines/rule.schema';
 import { askToWrite } from '@/hooks/routines/attempt';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,19 +20,17 @@ export function useAutomationEditor(first: AutomationDraft) {
 
   /** Nobody is there to be asked when it runs, so what a command would ask about is asked now. */
   async function askAboutGuarded() {
-    const settings = useHomeSettingsStore.getState().accessories;
-    const sceneActions = scenes.find(({ id }) => id === draft.sceneId)?.actions ?? [];
-    const names = [...sceneActions, ...draft.actions].flatMap(({ accessoryId, state }) => {
-      const accessory = byId.get(accessoryId);
-      if (!accessory) return [];
-      const cutsPower =
-        state.on === false && isProtected(accessory, settings[accessoryId]?.protected);
-      return cutsPower || letsPeopleIn(accessory, state) ? accessory.name : [];
+    const risky = listRiskyTargets(draft, scenes, {
+      getAccessory: (id) => byId.get(id),
+      settings: useHomeSettingsStore.getState().accessories,
     });
-    if (names.length === 0) return true;
+    if (risky?.length === 0) return true;
+    const names = risky?.map(({ name }) => name).join(', ');
     return ask({
       title: t('automations.editor.unattended.title'),
-      message: t('automations.editor.unattended.message', { names: names.join(', ') }),
+      message: names
+        ? t('automations.editor.unattended.message', { names })
+        : t('commands.ask.scene.unknown'),
       confirmLabel: t('common.save'),
     });
   }
