@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 
 import type { CalendarEvent } from '@/domain/outlook/outlook.typings';
 import type { CalendarSource } from '@/domain/services/whereabouts.typings';
-import { moment } from '@/domain/time';
+import { DAY, moment } from '@/domain/time';
+
+/** Android lists only the events that lie wholly inside the span it is asked for. */
+const LONGEST_EVENT = 31 * DAY;
 
 /** Android bounds an all-day event by midnights in UTC, and iOS by the device's own day. */
 function toMidnight(at: number, timeZone: string, daysAhead = 0): number {
@@ -38,7 +41,13 @@ export const deviceCalendar: CalendarSource | null = {
     const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
     const ids = calendars.filter(({ isVisible }) => isVisible !== false).map(({ id }) => id);
     if (ids.length === 0) return [];
-    const events = await Calendar.getEventsAsync(ids, new Date(from), new Date(to));
-    return events.map((event) => toEvent(event, timeZone));
+    const events = await Calendar.getEventsAsync(
+      ids,
+      new Date(from - LONGEST_EVENT),
+      new Date(to + LONGEST_EVENT),
+    );
+    return events
+      .map((event) => toEvent(event, timeZone))
+      .filter(({ start, end }) => start < to && (end > from || start >= from));
   },
 };
