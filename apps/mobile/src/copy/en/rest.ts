@@ -18,7 +18,8 @@ export const rest = {
   },
   settings: {
     title: 'Rest screen',
-    caption: 'A clock for a tablet on the wall. It never starts by itself on a phone.',
+    caption:
+      'A clock for a tablet on the wall. Set the tablet’s own auto-lock to a longer time. It never starts by itself on a phone.',
     idle: 'Start after',
     never: 'Never',
     nightStart: 'Dim from',

@@ -20,7 +20,8 @@ export const rest: typeof english = {
   },
   settings: {
     title: 'Schermata di riposo',
-    caption: 'Un orologio per il tablet a parete. Sul telefono non parte mai da sola.',
+    caption:
+      'Un orologio per il tablet a parete. Imposta il blocco automatico del tablet su un tempo più lungo. Sul telefono non parte mai da sola.',
     idle: 'Avvia dopo',
     never: 'Mai',
     nightStart: 'Attenua dalle',
