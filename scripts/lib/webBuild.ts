@@ -13,7 +13,7 @@ function listInputs(): string[] {
     ...listAppSources(),
     ...listFiles(path.join(APP_DIR, 'public')),
     ...listFiles(__dirname),
-    ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'unusedOnWeb.js'].map((name) =>
+    ...['app.config.ts', 'babel.config.js', 'metro.config.js'].map((name) =>
       path.join(APP_DIR, name),
     ),
     path.join(ROOT_DIR, 'package-lock.json'),
