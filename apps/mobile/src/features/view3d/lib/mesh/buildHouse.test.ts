@@ -16,7 +16,7 @@ import {
 import { FURNITURE_KINDS, type Floorplan } from '@/domain/plan/plan.schema';
 
 import { buildHouse } from './buildHouse';
-import { listHoles } from './buildShell';
+import { listWalls } from './buildWalls';
 import { paintRoomLight } from './lightGrid';
 import { PAINT } from './mesh.const';
 import {
@@ -27,6 +27,8 @@ import {
 } from './mesh.fixture';
 
 const build = (plan: Floorplan) => buildHouse(plan, new Map()).storeys[0]!;
+const listHoles = (plan: Floorplan) =>
+  listWalls(build(plan).geometry).flatMap(({ hole }) => hole ?? []);
 
 function checkHouse({ storeys, slotCount }: ReturnType<typeof buildHouse>) {
   for (const storey of storeys) {
@@ -96,14 +98,13 @@ describe('walls', () => {
 
   it('keep a lintel under a low ceiling', () => {
     const rooms = TWO_ROOMS.rooms.map((room) => ({ ...room, heightM: 1.8 }));
-    const heads = listHoles(build({ ...TWO_ROOMS, rooms }).geometry).map(({ rise }) => rise[1]);
+    const heads = listHoles({ ...TWO_ROOMS, rooms }).map(({ rise }) => rise[1]);
     expect(heads).toEqual([expect.closeTo(1.65), expect.closeTo(1.65)]);
   });
 
   it('stay low where they would hide a balcony', () => {
     const balcony = makeRoom('balcony', rectangle(5, -2, 4, 2), { kind: 'outdoor' });
-    const listScreens = (plan: Floorplan) =>
-      listHoles(build(plan).geometry).map(({ wall }) => wall.isScreen);
+    const listScreens = (plan: Floorplan) => listHoles(plan).map(({ wall }) => wall.isScreen);
     expect(listScreens(TWO_ROOMS)).toEqual([false, false]);
     expect(listScreens({ ...TWO_ROOMS, rooms: [...TWO_ROOMS.rooms, balcony] })).toEqual([
       false,

@@ -1,6 +1,5 @@
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
 import { deriveFloor } from '@/domain/geometry/deriveFloor';
-import { deriveWallPieces } from '@/domain/geometry/deriveWallPieces';
 import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
 import { groupBy } from '@/domain/plan/groupBy';
 import {
@@ -14,7 +13,8 @@ import { addCover, hangCovers } from './buildCovers';
 import { addFitting, getFittingRole } from './buildFittings';
 import { addFurniture } from './buildFurniture';
 import { addOpening } from './buildOpenings';
-import { addRailings, addRoomFloor, addSlab, addWalls, listHoles } from './buildShell';
+import { addRailings, addRoomFloor, addSlab } from './buildShell';
+import { addWalls, listWalls } from './buildWalls';
 import { createLightGrid } from './lightGrid';
 import { PAINT } from './mesh.const';
 import type { Fitting, House, OpeningSlots, Storey } from './mesh.typings';
@@ -31,12 +31,14 @@ interface StoreyParts {
 
 function buildStorey({ floor, geometry, fittings, isTop, takeSlot }: StoreyParts): Storey {
   const writers = { solid: new MeshWriter(), sheer: new MeshWriter() };
-  const pieces = deriveWallPieces(geometry);
-  const height = pieces.reduce((most, p) => Math.max(most, p.heightM), 0) || DEFAULT_ROOM_HEIGHT_M;
-  const holes = listHoles(geometry);
+  const walls = listWalls(geometry);
+  const height = walls.reduce((most, p) => Math.max(most, p.heightM), 0) || DEFAULT_ROOM_HEIGHT_M;
+  // An opening that runs through a corner lies in several pieces of wall.
+  const byOpening = new Map(walls.map(({ openingId, hole }) => [openingId, hole]));
+  const holes = [...byOpening.values()].filter((hole) => hole !== null);
 
   // From the top down, so that the depth test spares most of the hidden surfaces.
-  addWalls(writers.solid, geometry);
+  addWalls(writers.solid, walls);
   const openingSlots = new Map<string, OpeningSlots>();
   for (const item of holes) {
     const slots = { leaf: takeSlot(), pane: takeSlot() };

@@ -77,12 +77,12 @@ export function addLid(writer: MeshWriter, ring: readonly Point[], height: numbe
 }
 
 /** A shape pulled upwards. The camera never looks from below, so it has no underside. */
-export function addPrism(writer: MeshWriter, shape: Shape, rise: Rise, brush: Brush, lid = brush) {
+export function addPrism(writer: MeshWriter, shape: Shape, rise: Rise, brush: Brush) {
   const base = rise[0];
   for (const ring of [shape.outline, ...shape.holes]) {
     addSides(writer, ring, ring, rise, { base, ...brush });
   }
-  addSurface(writer, shape, rise[1], { base, ...lid });
+  addSurface(writer, shape, rise[1], { base, ...brush });
 }
 
 /** An upright board along a segment. */
