@@ -19,7 +19,9 @@ const WORTH_TURNING = 1.15;
 /** A corner view. A long house is turned to lie along the longer side of the screen. */
 export function chooseView(extent: readonly Vec3[], arrangement: Arrangement, frame: Frame): View {
   const isUpright = frame.height - frame.top - frame.bottom > frame.width;
-  const pitch = PITCHES[arrangement] + (isUpright ? UPRIGHT.extraPitch : 0);
+  // From higher up, each floor would hide more of the one below.
+  const isSteeper = isUpright && arrangement === 'single';
+  const pitch = PITCHES[arrangement] + (isSteeper ? UPRIGHT.extraPitch : 0);
   const usual = isUpright ? UPRIGHT.yaw : USUAL_YAW;
   const getDistance = (yaw: number) => fitPose(extent, yaw, pitch, frame).distance;
   const [other] = [...OTHER_YAWS].sort((p, q) => getDistance(p) - getDistance(q));

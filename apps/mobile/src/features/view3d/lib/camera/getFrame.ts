@@ -1,4 +1,5 @@
 import type { Bounds } from '@/domain/geometry/geometry.typings';
+import type { Point } from '@/domain/plan/plan.schema';
 import { SPACE } from '@/theme';
 
 import type { Frame } from './camera';
@@ -26,6 +27,8 @@ interface Overlays {
 }
 
 const FLOOR_LABEL_WIDTH = 110;
+/** Kept clear under a lower card too, so that a change of layer seldom moves the house. */
+const USUAL_CARD_HEIGHT = 270;
 
 /** The part of the screen that the controls leave to the house. */
 export function getFrame(overlays: Overlays): Frame {
@@ -35,10 +38,22 @@ export function getFrame(overlays: Overlays): Frame {
   const open = { ...screen, top, bottom: margin, left: margin, right: margin };
   if (!isWide) {
     const covered = hasRoom ? screen.height * ROOM_PANEL_SHARE : (dock?.height ?? 0);
-    return { ...open, bottom: covered + margin };
+    // A floor's corner points at its label, so the two can share some of a phone's width.
+    const left = hasFloorLabels ? FLOOR_LABEL_WIDTH * 0.7 : margin;
+    return { ...open, left, bottom: covered + margin };
   }
   if (hasRoom) return { ...open, right: sideWidth + margin };
   return { ...open, left: (dock?.width ?? margin) + (hasFloorLabels ? FLOOR_LABEL_WIDTH : 0) };
+}
+
+/** The top right of what the layer's card takes of a wide screen. */
+export function getCardCorner(overlays: Overlays): Point | null {
+  const { screen, dock, isWide, hasRoom, hasFloorLabels } = overlays;
+  if (!isWide || hasRoom || !dock) return null;
+  return {
+    x: dock.width + (hasFloorLabels ? FLOOR_LABEL_WIDTH : 0),
+    y: screen.height - Math.max(dock.height, USUAL_CARD_HEIGHT),
+  };
 }
 
 /** The panel that lies over a side of a wide screen. */

@@ -51,6 +51,30 @@ it('frames any home in what the controls leave of a portrait phone, and fills it
   fc.assert(check, SEEDED);
 });
 
+describe('on a tablet', () => {
+  const beside = { width: 1280, height: 800, top: 76, bottom: 24, left: 380, right: 24 };
+  const card = { x: 380, y: 530 };
+
+  function show(plan: Floorplan) {
+    const stage = setStage(plan);
+    stage.setFrame(beside, card);
+    const { lens } = stage.step(Infinity);
+    return { lens, points: stage.framed.map((point) => project(lens, point)!) };
+  }
+
+  it("keeps any home clear of the layer's card", () => {
+    const check = fc.property(anyPlan, (plan) => {
+      expect(show(plan).points.filter(({ x, y }) => x < card.x - 1 && y > card.y + 1)).toEqual([]);
+    });
+    fc.assert(check, SEEDED);
+  });
+
+  it('stands a square home in the middle', () => {
+    const rooms = [makeRoom('hall', rectangle(0, 0, 8, 8))];
+    expect(show({ ...TWO_ROOMS, rooms, openings: [] }).lens.centre.x).toBeCloseTo(640);
+  });
+});
+
 it('picks the room under a tap after any orbit', () => {
   const check = fc.property(anyPlan, drag, (plan, by) => {
     const stage = setStage(plan);

@@ -2,6 +2,7 @@ import type { Point } from '@/domain/plan/plan.schema';
 
 import { fitPose, type Frame, type Lens, type Pose } from '../camera/camera';
 import { CameraRig } from '../camera/cameraRig';
+import { centreFrame } from '../camera/centreFrame';
 import { chooseView, type View } from '../camera/chooseView';
 import { LabelBoard } from '../labels/labelBoard';
 import { paintRoomLight, type Glow } from '../mesh/lightGrid';
@@ -46,6 +47,8 @@ export class Stage {
   private arrangement: Arrangement = 'single';
   private subject: Subject | null = null;
   private view: View | null = null;
+  private frame = this.rig.goalFrame;
+  private cardCorner: Point | null = null;
   private hasStarted = false;
   private readonly painted = new Map<string, string>();
   private readonly watchers = new Set<() => void>();
@@ -79,8 +82,10 @@ export class Stage {
     this.wake();
   }
 
-  setFrame(frame: Frame): void {
-    this.rig.setFrame(frame);
+  /** With a `cardCorner`, the frame's left is covered only from there down. */
+  setFrame(frame: Frame, cardCorner: Point | null = null): void {
+    this.frame = frame;
+    this.cardCorner = cardCorner;
     this.refit();
   }
 
@@ -134,7 +139,7 @@ export class Stage {
     if (!this.hasStarted) this.start();
     const moves = [this.rig.step(seconds), this.looks.step(seconds), this.stepShelves(seconds)];
     const lens = this.rig.getLens();
-    this.labels.layOut(lens, this.rig.frame, this.shelves);
+    this.labels.layOut(lens, this.frame, this.shelves);
     return { lens, isMoving: moves.includes(true) };
   }
 
@@ -166,10 +171,19 @@ export class Stage {
     return isMoving;
   }
 
+  private chooseFrame(): Frame {
+    const { frame, cardCorner, framed } = this;
+    if (!cardCorner || this.subject || framed.length === 0) return frame;
+    // The side that the user has turned to has no say, or the house would slide about.
+    const view = (this.isFree ? null : this.view) ?? chooseView(framed, this.arrangement, frame);
+    return centreFrame(framed, view, frame, cardCorner);
+  }
+
   private refit(): void {
     const { rig, subject, framed } = this;
+    rig.setFrame(this.chooseFrame());
     if (!this.isFree && framed.length > 0) {
-      const { yaw, pitch } = this.view ?? chooseView(framed, this.arrangement, rig.goalFrame);
+      const { yaw, pitch } = this.view ?? chooseView(framed, this.arrangement, this.frame);
       const shelf = this.goalShelves.find(({ storey }) => storey.floor.level === subject?.level);
       const points = shelf && subject ? raiseCorners(shelf, subject.corners) : framed;
       rig.flyTo(fitPose(points, yaw, shelf ? Math.max(pitch, ROOM_PITCH) : pitch, rig.goalFrame));

@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 import { useLayout } from '@/theme';
 import { useSize } from '@/ui/Size';
 
-import { getFrame, listCovered } from '../../lib/camera/getFrame';
+import { getCardCorner, getFrame, listCovered } from '../../lib/camera/getFrame';
 import type { Stage } from '../../lib/stage/stage';
 
 /** Measures the screen and what floats over it, and keeps the house framed in the rest. */
@@ -18,7 +18,7 @@ export function useFraming(stage: Stage, hasRoom: boolean, hasFloorLabels: boole
   useLayoutEffect(() => {
     if (!screen || !header) return;
     const overlays = { screen, header, dock, sideWidth, isWide, hasRoom, hasFloorLabels };
-    stage.setFrame(getFrame(overlays));
+    stage.setFrame(getFrame(overlays), getCardCorner(overlays));
     stage.labels.setCovered(listCovered(overlays));
   }, [stage, screen, header, dock, sideWidth, isWide, hasRoom, hasFloorLabels]);
 
