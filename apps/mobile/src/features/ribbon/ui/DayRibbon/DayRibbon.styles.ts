@@ -5,7 +5,7 @@ import { RADIUS, SPACE } from '@/theme';
 import { MARKER_WIDTH } from '../../lib/ribbonScale';
 import { RIBBON_HEIGHT, TRACK_HEIGHT, TRACK_MIDDLE } from './DayRibbon.const';
 
-const SIDE_WIDTH = 64;
+const SIDE_WIDTH = 80;
 const LINE_HEIGHT = 36;
 
 export const styles = StyleSheet.create({
