@@ -4,7 +4,6 @@ const path = require('node:path');
 const UNTRANSPILED = [
   '.*react-native.*',
   '@?expo.*',
-  '@shopify',
   'clipper2-ts',
   'earcut',
   'home-assistant-js-websocket',

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/theme';
@@ -70,11 +69,11 @@ export function PlacementPanel(props: Omit<DeviceRowProps, 'accessory'>) {
           ]}
         />
       </View>
-      <FlashList
+      <FlatList
         key={index}
         data={flow.listed}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => <DeviceRow accessory={item} {...props} />}
       />
