@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 
 import { boundsAround, boundsMeet } from '@/domain/geometry/bounds';
 import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
@@ -38,6 +38,14 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
   const spotsIn = useMemo(() => groupBy(spots, ({ roomId }) => roomId), [spots]);
   const rooms = geometry.rooms.filter(({ bounds }) => boundsMeet(bounds, frame.window));
 
+  function drawSpot(spot: MarkerSpot) {
+    if (!boundsMeet(boundsAround(spot, 0), frame.window)) return null;
+    const [id = ''] = spot.ids;
+    const shared = { ...toLayer(frame, spot), isMoving: frame.isMoving };
+    if (spot.ids.length === 1) return <Marker key={id} id={id} {...shared} />;
+    return <Cluster key={`+${id}`} spot={spot} onOpen={onCluster} {...shared} />;
+  }
+
   return (
     <>
       <FloorMapGround frame={frame} floor={geometry} isTinted={tab === 'environment'} />
@@ -68,14 +76,10 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
           )
         );
       })}
-      {spots
-        .filter((spot) => boundsMeet(boundsAround(spot, 0), frame.window))
-        .map((spot) => {
-          const [id = ''] = spot.ids;
-          const shared = { ...toLayer(frame, spot), isMoving: frame.isMoving };
-          if (spot.ids.length === 1) return <Marker key={id} id={id} {...shared} />;
-          return <Cluster key={`+${id}`} spot={spot} onOpen={onCluster} {...shared} />;
-        })}
+      {/* React visits every sibling of a marker that changes, so a room's markers stand apart. */}
+      {[...spotsIn].map(([roomId, own]) => (
+        <Fragment key={roomId ?? ''}>{own.map(drawSpot)}</Fragment>
+      ))}
       {tab === 'ai' && <SuggestionPins frame={frame} floorLevel={geometry.level} />}
     </>
   );
