@@ -171,19 +171,20 @@ export class Stage {
     return isMoving;
   }
 
-  private chooseFrame(): Frame {
+  private chooseFrame(usual: View): Frame {
     const { frame, cardCorner, framed } = this;
-    if (!cardCorner || this.subject || framed.length === 0) return frame;
+    if (!cardCorner || this.subject) return frame;
     // The side that the user has turned to has no say, or the house would slide about.
-    const view = (this.isFree ? null : this.view) ?? chooseView(framed, this.arrangement, frame);
+    const view = (this.isFree ? null : this.view) ?? usual;
     return centreFrame(framed, view, frame, cardCorner);
   }
 
   private refit(): void {
     const { rig, subject, framed } = this;
-    rig.setFrame(this.chooseFrame());
-    if (!this.isFree && framed.length > 0) {
-      const { yaw, pitch } = this.view ?? chooseView(framed, this.arrangement, this.frame);
+    const usual = framed.length > 0 ? chooseView(framed, this.arrangement, this.frame) : null;
+    rig.setFrame(usual ? this.chooseFrame(usual) : this.frame);
+    if (usual && !this.isFree) {
+      const { yaw, pitch } = this.view ?? usual;
       const shelf = this.goalShelves.find(({ storey }) => storey.floor.level === subject?.level);
       const points = shelf && subject ? raiseCorners(shelf, subject.corners) : framed;
       rig.flyTo(fitPose(points, yaw, shelf ? Math.max(pitch, ROOM_PITCH) : pitch, rig.goalFrame));
