@@ -5,7 +5,7 @@ import type { Metric } from '@/domain/accessory/accessory.typings';
 import { fromCelsius } from '@/domain/comfort/temperatureUnit';
 import type { TemperatureUnit } from '@/domain/home/home.typings';
 import type { Floor } from '@/domain/plan/plan.schema';
-import { DAY, HOUR, MINUTE, moment } from '@/domain/time';
+import { DAY, getTimeOfDay, HOUR, MINUTE, moment } from '@/domain/time';
 
 export interface FormatSettings {
   /** Of words, numbers and dates. */
@@ -74,6 +74,9 @@ export function createFormat(settings: FormatSettings): Format {
     `${number(fromCelsius(celsius, unit), decimals)}°`;
   const date = (at: number, pattern: string) =>
     moment.tz(at, timeZone).locale(language).format(pattern);
+  const times: Record<number, string> = {};
+  const time = (at: number) =>
+    (times[Math.floor(getTimeOfDay(at, timeZone) / MINUTE)] ??= date(at, timePattern));
 
   const readings: Record<Metric, (value: number) => string> = {
     temp: (value) => `${number(fromCelsius(value, unit), 1)} °${unit}`,
@@ -91,7 +94,7 @@ export function createFormat(settings: FormatSettings): Format {
     percent,
     degrees,
     date,
-    time: (at) => date(at, timePattern),
+    time,
     reading: (metric, value) => readings[metric](value),
     shortReading(metric, value) {
       if (metric === 'temp') return degrees(value);

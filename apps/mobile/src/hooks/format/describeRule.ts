@@ -1,7 +1,7 @@
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
 import type { Condition, Trigger } from '@/domain/routines/automation.typings';
 import type { StateTest, ThresholdTest } from '@/domain/routines/rule.schema';
-import { getDayOrdinal, moment, WEEKDAYS, type Weekday } from '@/domain/time';
+import { getDayOrdinal, getTimeOfDay, HOUR, moment, WEEKDAYS, type Weekday } from '@/domain/time';
 
 import type { Format } from './createFormat';
 
@@ -12,7 +12,9 @@ const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 /** "Tomorrow", or further off "Sat 9". */
 export function describeDay(at: number, now: number, { t, date, timeZone }: Format): string {
   const near = NEAR_DAYS[getDayOrdinal(at, timeZone) - getDayOrdinal(now, timeZone) + 1];
-  return near ? t(`ribbon.day.${near}`) : date(at, 'ddd D');
+  // A day's moments all ask for its noon, which a format that remembers then words only once.
+  const noon = at - getTimeOfDay(at, timeZone) + 12 * HOUR;
+  return near ? t(`ribbon.day.${near}`) : date(noon, 'ddd D');
 }
 
 export function describeMoment(at: number, now: number, format: Format): string {

@@ -78,3 +78,22 @@ test('only a lasting stream counts as a flood, and only while it lasts', () => {
   jest.runAllTimers();
   expect(reports).toEqual([true, false]);
 });
+
+test.each([5000, 5750])('summaries share the frames of a flood of %d ms, and end true', (ms) => {
+  const { live, onA } = watch();
+  const [batches, summaries] = [new Set<number>(), [] as number[]];
+  let summarised;
+  onA.mockImplementation(() => batches.add(Date.now()));
+  live.subscribeSummary(['a'], () => {
+    summaries.push(Date.now());
+    summarised = live.get('a')?.state.brightness;
+  });
+  for (let left = ms; left > 0; left -= 5) {
+    live.receive(lamp('a', left));
+    jest.advanceTimersByTime(5);
+  }
+  const [before, last] = summaries.slice(-2);
+  expect([batches.has(before!), batches.has(last!), last! - before!]).toEqual([true, true, 1500]);
+  jest.advanceTimersByTime(1500);
+  expect(summarised).toBe(5);
+});

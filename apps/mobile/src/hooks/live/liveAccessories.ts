@@ -35,10 +35,11 @@ export class LiveAccessories {
   private readonly devicePacer = new Pacer(
     (changes) => this.publishWaiting(changes),
     750,
-    (isFlooded) => this.flood.setState(isFlooded),
+    (isFlooded) => this.setFlooded(isFlooded),
   );
   private readonly summaryPacer = new Pacer(() => this.summaries.flush(), 1500);
   private isLinked = false;
+  private floodBatches = 0;
 
   /** As screens show it. While the link is down, nothing is known. */
   readonly get = (id: string): LiveAccessory | undefined => this.shown.get(id);
@@ -96,9 +97,16 @@ export class LiveAccessories {
     this.summaryPacer.stop();
   }
 
+  private setFlooded(isFlooded: boolean): void {
+    if (this.flood.getState() && !isFlooded) this.summaries.flush();
+    this.flood.setState(isFlooded);
+  }
+
+  /** In a flood, summaries go with every other batch, and so cost no frames of their own. */
   private publishWaiting(changes: number): void {
     this.publish([...this.waiting]);
-    this.summaryPacer.request(changes);
+    if (!this.flood.getState()) this.summaryPacer.request(changes);
+    else if (++this.floodBatches % 2 === 0) this.summaries.flush();
   }
 
   private publish(ids: Iterable<string>): void {

@@ -4,6 +4,8 @@ import type { Point } from '@/domain/plan/plan.schema';
 import { getLampColor } from '@/theme';
 
 export interface Glow extends Point {
+  /** Null for the one glow that stands for all of a room's lamps. */
+  lampId: string | null;
   /** The lamp's own. */
   color: string;
   /** 0–1. */
@@ -25,10 +27,11 @@ export function listGlows(lamps: Accessory[], spots: Map<string, Point>, middle?
     // In coarse steps, so that a busy room is seldom redrawn.
     const total = lit.reduce((sum, { strength }) => sum + strength, 0);
     const strength = Math.min(1, Math.ceil(total * 3) / 3);
-    return [{ ...middle, strength, color: getLampColor(brightest.lamp.state) }];
+    return [{ ...middle, lampId: null, strength, color: getLampColor(brightest.lamp.state) }];
   }
   return lit.flatMap(({ lamp, strength }) => {
     const spot = spots.get(lamp.id);
-    return spot ? { x: spot.x, y: spot.y, strength, color: getLampColor(lamp.state) } : [];
+    if (!spot) return [];
+    return { lampId: lamp.id, x: spot.x, y: spot.y, strength, color: getLampColor(lamp.state) };
   });
 }

@@ -13,5 +13,5 @@ function remember<Args extends unknown[]>(word: (...args: Args) => string) {
 /** Events share a few phrases, and a new command leaves the others' words as they were. */
 export function rememberWords(format: Format): Format {
   const t = remember(format.t as (key: string, values?: object) => string) as Format['t'];
-  return { ...format, t, time: remember(format.time), date: remember(format.date) };
+  return { ...format, t, date: remember(format.date) };
 }

@@ -1,5 +1,5 @@
-import { Fragment, memo, useCallback, useId, useMemo } from 'react';
-import { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { memo, useCallback, useMemo } from 'react';
+import { G } from 'react-native-svg';
 
 import type { Accessory } from '@/domain/accessory/accessory.typings';
 import { isCounted } from '@/domain/accessory/accessoryRules';
@@ -12,11 +12,10 @@ import { ViewportSvg, type Frame } from '@/ui/Viewport';
 
 import { listGlows } from '../../lib/roomGlows';
 import { useShownAccessories } from '../../lib/useShownAccessories';
+import { RoomGlowPool } from './-Pool';
 
 /** A room smaller than this on screen, in square points, gets one glow for all its lamps. */
 const SMALL_ROOM = 100 * 100;
-const REACH_M = { dim: 2.2, full: 4.4 };
-const OPACITY = { dim: 0.2, full: 0.68 };
 
 interface RoomGlowProps {
   frame: Frame;
@@ -24,12 +23,8 @@ interface RoomGlowProps {
   placements: Placement[];
 }
 
-const byStrength = ({ dim, full }: typeof REACH_M, strength: number) =>
-  dim + (full - dim) * strength;
-
 /** Each lamp fills the room's own shape, so no light leaks. A change redraws this room alone. */
 export const RoomGlow = memo(function RoomGlow({ frame, shape, placements }: RoomGlowProps) {
-  const prefix = useId().replace(/\W/g, '');
   const { byId } = useDirectory();
   const { ids, spots } = useMemo(() => {
     const lamps = placements.filter(({ accessoryId }) => {
@@ -52,28 +47,11 @@ export const RoomGlow = memo(function RoomGlow({ frame, shape, placements }: Roo
   const path = shapesPath(shape.shapes);
   return (
     <ViewportSvg frame={{ ...frame, window: intersectBounds(frame.window, shape.bounds) }}>
-      {glows.map(({ x, y, color, strength }, index) => {
-        const id = `glow${prefix}${index}`;
-        const opacity = byStrength(OPACITY, strength) / Math.sqrt(Math.max(1, glows.length / 2));
-        return (
-          <Fragment key={id}>
-            <Defs>
-              <RadialGradient
-                id={id}
-                gradientUnits="userSpaceOnUse"
-                cx={x}
-                cy={y}
-                r={byStrength(REACH_M, strength)}
-              >
-                <Stop offset={0} stopColor={color} stopOpacity={opacity} />
-                <Stop offset={0.45} stopColor={color} stopOpacity={opacity * 0.45} />
-                <Stop offset={1} stopColor={color} stopOpacity={opacity * 0.08} />
-              </RadialGradient>
-            </Defs>
-            <Path d={path} fill={`url(#${id})`} fillRule="evenodd" />
-          </Fragment>
-        );
-      })}
+      <G fillOpacity={1 / Math.sqrt(Math.max(1, glows.length / 2))}>
+        {glows.map(({ lampId, ...glow }) => (
+          <RoomGlowPool key={lampId} path={path} {...glow} />
+        ))}
+      </G>
     </ViewportSvg>
   );
 });

@@ -81,7 +81,7 @@ export const RoomCards = memo(function RoomCards(props: RoomCardsProps) {
       ListEmptyComponent={props.empty}
       initialNumToRender={isArranging ? 12 : 3}
       maxToRenderPerBatch={2}
-      windowSize={9}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

@@ -14,6 +14,7 @@ import { toPoints } from '../../../lib/ribbonScale';
 import { DayRibbonLabel } from '../-Label';
 import { TRACK_HEIGHT } from '../DayRibbon.const';
 import { styles } from '../DayRibbon.styles';
+import { useIsDue } from '../useView';
 
 interface DayRibbonDayProps {
   /** Its midnight. */
@@ -48,6 +49,7 @@ export const DayRibbonDay = memo(function DayRibbonDay({ from, to, x, name }: Da
   const palette = usePalette();
   const gradientId = `daylight${useId().replace(/\W/g, '')}`;
   const width = toPoints(to - from);
+  if (!useIsDue(x, x + width)) return null;
   const hours = listTimes(from, to, HOUR).filter(
     (at) => getTimeOfDay(at, timeZone) % (2 * HOUR) === 0 && at > from,
   );

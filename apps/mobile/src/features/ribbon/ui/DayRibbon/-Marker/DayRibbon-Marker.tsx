@@ -1,14 +1,15 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 
 import type { TimeSpan } from '@/domain/history/history.typings';
 import { Tappable } from '@/ui/Tappable';
 
 import type { Marker } from '../../../lib/layOutMarkers';
+import { MARKER_WIDTH } from '../../../lib/ribbonScale';
 import { EventBadge } from '../../EventBadge';
 import { DayRibbonLabel } from '../-Label';
 import { HOLD_MS } from '../DayRibbon.const';
 import { styles } from '../DayRibbon.styles';
-import { useView } from '../useView';
+import { useIsDue, useView } from '../useView';
 
 interface DayRibbonMarkerProps extends Marker {
   /** Given the time that its events cover. */
@@ -19,8 +20,7 @@ export const DayRibbonMarker = memo(function DayRibbonMarker(props: DayRibbonMar
   const { from, to, x, count, symbol, status, title, titleLead, titleWidth, label, onOpen } = props;
   // Every marker can be reached by keyboard and screen reader, but only those near the window are drawn.
   const isNear = useView(({ offset, width }) => x > offset - width && x < offset + 2 * width);
-  const isDue = useDeferredValue(true, false);
-  if (!isNear && !isDue) return null;
+  if (!useIsDue(x - MARKER_WIDTH, x + MARKER_WIDTH)) return null;
   return (
     <>
       {isNear && (

@@ -15,13 +15,13 @@ interface RoomCardsGateProps {
   children: ReactNode;
 }
 
-/** In a flood of changes, a line waits until it is on the screen or next to it. */
+/** In a flood of changes, a line waits until it is on the screen. */
 export function RoomCardsGate({ index, sight, children }: RoomCardsGateProps) {
   const screenGate = useContext(UpdateGateContext);
   const gate = useMemo(() => new UpdateGate(screenGate), [screenGate]);
   const isFlooded = useStore(useSession().live.flood);
-  const isNear = useStore(sight, ({ first, last }) => index >= first - 1 && index <= last + 1);
-  const isOpen = isNear || !isFlooded;
+  const isSeen = useStore(sight, ({ first, last }) => index >= first && index <= last);
+  const isOpen = isSeen || !isFlooded;
   useEffect(() => gate.setOpen(isOpen), [gate, isOpen]);
 
   return <UpdateGateContext value={gate}>{children}</UpdateGateContext>;

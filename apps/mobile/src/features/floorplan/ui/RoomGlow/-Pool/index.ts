@@ -1,0 +1,1 @@
+export { RoomGlowPool } from './RoomGlow-Pool';
