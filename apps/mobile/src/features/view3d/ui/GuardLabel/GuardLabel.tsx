@@ -11,6 +11,7 @@ import { getAccessoryLook } from '@/ui/AccessoryBadge';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
+import type { CalmLabel } from '../../lib/labels/calmLabel';
 import { RANK } from '../../lib/labels/ranks';
 import { describeGuard } from '../../lib/security/describeGuard';
 import type { Guard } from '../../lib/security/guards';
@@ -25,8 +26,8 @@ interface GuardLabelProps {
   guard: Guard;
   /** Alerts and motion. */
   signals: Signals;
-  /** There is room to put words to what is in order, which otherwise has only its icon. */
-  isRoomy: boolean;
+  /** What there is room for while it is in order. Anything else always has its words. */
+  whenCalm: CalmLabel;
 }
 
 const TONES: Record<GuardStatus, Tone> = {
@@ -42,7 +43,7 @@ const OVER_OPENING_M = 2.25;
 
 const listAll = (members: LiveAccessory[]) => members;
 
-export const GuardLabel = memo(function GuardLabel({ guard, signals, isRoomy }: GuardLabelProps) {
+export const GuardLabel = memo(function GuardLabel({ guard, signals, whenCalm }: GuardLabelProps) {
   const { level, x, y, accessoryIds, opening } = guard;
   const members = useAccessories(accessoryIds, listAll);
   const isSought = useViewStore(({ deviceId }) => accessoryIds.includes(deviceId ?? ''));
@@ -60,8 +61,10 @@ export const GuardLabel = memo(function GuardLabel({ guard, signals, isRoomy }: 
   // Of a closed and locked door, the lock says more.
   const telling = status === 'secure' ? members.at(-1)! : urgent;
   const isCalm = status === 'quiet' || status === 'secure';
+  const isWanted = isSought || !isCalm;
+  if (!isWanted && whenCalm === 'nothing') return null;
   const hasWords =
-    isSought || !isCalm || (isRoomy && (status === 'secure' || first.type === 'alarm'));
+    isWanted || (whenCalm === 'words' && (status === 'secure' || first.type === 'alarm'));
   const icon = status === 'motion' ? 'motion-sensor' : getAccessoryLook(telling, palette).icon;
   const look = {
     backgroundColor: status === 'alert' ? palette.dangerTint : palette.surface,

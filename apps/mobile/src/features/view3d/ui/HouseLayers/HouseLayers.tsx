@@ -5,6 +5,7 @@ import { useSession } from '@/hooks/useSession';
 import { useScheme } from '@/theme';
 
 import { useReadings } from '../../lib/environment/useReadings';
+import { chooseCalmLabel } from '../../lib/labels/calmLabel';
 import { useIsRoomy } from '../../lib/labels/useIsRoomy';
 import type { Scenery } from '../../lib/looks/scenery';
 import { usePaint } from '../../lib/looks/usePaint';
@@ -57,6 +58,8 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
   const isLabelled = isAlone || rooms.length <= MOST_LABELLED_ROOMS;
   const isTerse = roomKey === null && rooms.length > MOST_NAMED_ROOMS[isRoomy ? 'wide' : 'narrow'];
   const levels = new Set(storeys.map(({ floor }) => floor.level));
+  const guardsInView = guards.filter(({ level }) => levels.has(level));
+  const whenCalm = chooseCalmLabel(guardsInView.length, isRoomy && isAlone);
   const openId = byKey.get(roomKey ?? '')?.drawn?.id;
   const tense = replayAt === null ? 'now' : 'past';
 
@@ -68,16 +71,14 @@ export function HouseLayers({ stage, storeys, guards }: HouseLayersProps) {
         ))}
       {layer === 'security' &&
         isLabelled &&
-        guards
-          .filter(({ level }) => levels.has(level))
-          .map((guard) => (
-            <GuardLabel
-              key={guard.key}
-              guard={guard}
-              signals={signals}
-              isRoomy={(isRoomy && isAlone) || guard.roomIds.includes(openId ?? '')}
-            />
-          ))}
+        guardsInView.map((guard) => (
+          <GuardLabel
+            key={guard.key}
+            guard={guard}
+            signals={signals}
+            whenCalm={guard.roomIds.includes(openId ?? '') ? 'words' : whenCalm}
+          />
+        ))}
       {isLabelled &&
         (layer === 'environment' || isAlone || isRoomy) &&
         rooms.map((geometry) => {
