@@ -20,11 +20,13 @@ export interface FloorInView {
 export function useFloorInView(): FloorInView {
   const plan = usePlan();
   const wanted = useMapStore((state) => state.floorLevel);
-  return useMemo(() => {
+  const floors = useMemo(() => {
     const drawn = new Set(plan.rooms.map(({ floorLevel }) => floorLevel));
-    const floors = plan.floors.filter(({ level }) => drawn.has(level));
-    const level = wanted !== null && drawn.has(wanted) ? wanted : getMainLevel({ floors });
+    return plan.floors.filter(({ level }) => drawn.has(level));
+  }, [plan]);
+  const level = floors.find((floor) => floor.level === wanted)?.level ?? getMainLevel({ floors });
+  return useMemo(() => {
     const placements = plan.placements.filter((spot) => spot.floorLevel === level && !spot.hidden);
     return { floors, geometry: deriveFloor(plan, level), placements };
-  }, [plan, wanted]);
+  }, [plan, floors, level]);
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
 import { METRICS, readMetric } from '@/domain/comfort/comfortBands';
@@ -17,6 +17,18 @@ export function SamplerLifecycle() {
   const { rooms } = useHomeRooms();
   const isLive = useLink() === 'live';
 
+  // A day holds only so many series, so those that speak for a room come first.
+  const listSpeakers = useEffectEvent(() => {
+    const settings = useHomeSettingsStore.getState().rooms;
+    return rooms.flatMap((room) =>
+      METRICS.flatMap((metric) =>
+        rankSensors(room, metric, settings[room.key])
+          .slice(0, 1)
+          .map((accessoryId) => ({ accessoryId, metric })),
+      ),
+    );
+  });
+
   useEffect(() => {
     if (!isLive) return;
     let sampledSlot = -1;
@@ -26,16 +38,7 @@ export function SamplerLifecycle() {
       const slot = Math.floor(at / SAMPLE_MS);
       if (slot === sampledSlot || AppState.currentState === 'background') return;
       sampledSlot = slot;
-      // A day holds only so many series, so those that speak for a room come first.
-      const settings = useHomeSettingsStore.getState().rooms;
-      const speakers = rooms.flatMap((room) =>
-        METRICS.flatMap((metric) =>
-          rankSensors(room, metric, settings[room.key])
-            .slice(0, 1)
-            .map((accessoryId) => ({ accessoryId, metric })),
-        ),
-      );
-      const samples = [...speakers, ...listSeriesKeys(accessories)].flatMap((key) => {
+      const samples = [...listSpeakers(), ...listSeriesKeys(accessories)].flatMap((key) => {
         const value = readMetric(live.get(key.accessoryId)?.state ?? {}, key.metric);
         return value === undefined ? [] : { ...key, value };
       });
@@ -45,7 +48,7 @@ export function SamplerLifecycle() {
 
     sample();
     return watchMinute(sample);
-  }, [isLive, live, accessories, rooms]);
+  }, [isLive, live, accessories]);
 
   return null;
 }

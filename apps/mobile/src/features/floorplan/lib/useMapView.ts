@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { useBackPress } from '@/hooks/useBackPress';
 import { useFloorInView } from '@/hooks/useFloorInView';
+import { useHeldWhileBehind } from '@/hooks/useHeldWhileBehind';
 import { useHomeRooms } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
 
@@ -12,7 +13,7 @@ export type MapView = ReturnType<typeof useMapView>;
 
 /** What the phone's and the tablet's layouts share. */
 export function useMapView() {
-  const floor = useFloorInView();
+  const floor = useHeldWhileBehind(useFloorInView());
   const { scheme } = useSceneScheme();
   const { byKey } = useHomeRooms();
   const roomKey = useMapFocusStore((state) => byKey.get(state.roomKey ?? '')?.key ?? null);

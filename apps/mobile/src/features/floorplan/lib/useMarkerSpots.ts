@@ -17,20 +17,21 @@ export function useMarkerSpots({ placements, geometry }: FloorInView, scale: num
   const { byId } = useDirectory();
   const { byDrawnId } = useHomeRooms();
   const tab = useMapFocusStore((state) => state.tab);
-  const roomKey = useMapFocusStore((state) => state.roomKey);
+  // Elsewhere, sensors would crowd the lamps of an open room, whose details list them anyway.
+  const closeUpKey = useMapFocusStore((state) =>
+    state.tab === 'environment' ? state.roomKey : null,
+  );
   const { types } = useFilterTypes();
 
   return useMemo(() => {
     const spots = placements.flatMap(({ accessoryId, roomId, x, y }) => {
       const accessory = byId.get(accessoryId);
       const room = byDrawnId.get(roomId ?? '');
-      // Sensors would crowd the lamps of an open room, whose details list them anyway.
-      const isOpen = tab === 'environment' && room?.key === roomKey;
-      const isCloseUp = isOpen || (room !== undefined && isTray(room));
+      const isCloseUp = room !== undefined && (room.key === closeUpKey || isTray(room));
       const isShown = accessory && showsMarker(accessory, { tab, types, isCloseUp });
       return isShown ? { x, y, roomId, ids: [accessoryId] } : [];
     });
     const rooms = new Map(geometry.rooms.map((shape) => [shape.room.id, shape]));
     return clusterMarkers(spots, MARKER_REACH / scale, rooms);
-  }, [placements, geometry, scale, byId, byDrawnId, tab, roomKey, types]);
+  }, [placements, geometry, scale, byId, byDrawnId, tab, closeUpKey, types]);
 }

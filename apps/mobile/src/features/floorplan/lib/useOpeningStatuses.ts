@@ -5,6 +5,7 @@ import type { FloorGeometry } from '@/domain/geometry/geometry.typings';
 import { resolveLinks } from '@/domain/plan/resolveLinks';
 import { getOpeningClosure } from '@/domain/security/openingStatus';
 import { useAccessories } from '@/hooks/useAccessory';
+import { useHeldWhileBehind } from '@/hooks/useHeldWhileBehind';
 import { useDirectory, usePlan } from '@/hooks/useHome';
 import { useMapFocusStore } from '@/store/mapStore';
 
@@ -20,7 +21,7 @@ type OpeningStatus = (typeof STATUSES)[keyof typeof STATUSES];
 
 /** By opening id. What stands open shows on every tab, and the rest on Security alone. */
 export function useOpeningStatuses(floor: FloorGeometry): Record<string, OpeningStatus> {
-  const plan = usePlan();
+  const plan = useHeldWhileBehind(usePlan());
   const { accessories } = useDirectory();
   const isSecurity = useMapFocusStore(({ tab }) => tab === 'security');
   // Leaving the other floors out spares working out their walls.

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { FloorInView } from '@/hooks/useFloorInView';
@@ -10,7 +11,13 @@ import { showFloor } from '../../lib/mapActions';
 import { styles } from './FloorSwitch.styles';
 
 /** A row from the lowest floor, or a column from the highest. A floor with an alert is marked. */
-export function FloorSwitch({ floor, isColumn }: { floor: FloorInView; isColumn?: boolean }) {
+export const FloorSwitch = memo(function FloorSwitch({
+  floor,
+  isColumn,
+}: {
+  floor: FloorInView;
+  isColumn?: boolean;
+}) {
   const { t, floorName } = useFormat();
   const { byAccessoryId } = useHomeRooms();
   const alerted = useAlerts().map(({ accessoryId }) => byAccessoryId.get(accessoryId)?.floorLevel);
@@ -38,4 +45,4 @@ export function FloorSwitch({ floor, isColumn }: { floor: FloorInView; isColumn?
       />
     </ScrollView>
   );
-}
+});

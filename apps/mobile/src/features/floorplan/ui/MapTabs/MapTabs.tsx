@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useAssistantStatus } from '@/features/assistant';
@@ -56,7 +57,7 @@ function Tab({ tab, isRoomy, useStatus }: TabProps) {
 }
 
 /** The four views of the map, each over its status line. */
-export function MapTabs({ isRoomy = false }: { isRoomy?: boolean }) {
+export const MapTabs = memo(function MapTabs({ isRoomy = false }: { isRoomy?: boolean }) {
   const { t } = useFormat();
   return (
     <View role="tablist" aria-label={t('map.views')} style={[styles.tabs, isRoomy && styles.apart]}>
@@ -65,4 +66,4 @@ export function MapTabs({ isRoomy = false }: { isRoomy?: boolean }) {
       ))}
     </View>
   );
-}
+});

@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 
 import { pickReading } from '@/domain/comfort/roomClimate';
 import type { RoomGeometry } from '@/domain/geometry/geometry.typings';
 import type { Point } from '@/domain/plan/plan.schema';
 import type { HomeRoom } from '@/domain/rooms/homeRooms';
 import { useFormat } from '@/hooks/useFormat';
-import { useRoomClimate } from '@/hooks/useRoomClimate';
+import { useRoomClimates } from '@/hooks/useRoomClimate';
 import { useMapStore } from '@/store/mapStore';
 import { TYPE } from '@/theme';
 import { Tappable } from '@/ui/Tappable';
@@ -36,8 +36,27 @@ function guessWidth(text: string): number {
   return small * LETTER_WIDTH.small + (text.length - small) * LETTER_WIDTH.wide;
 }
 
-function Label(props: RoomLabelProps & { reading?: string; spokenReading?: string }) {
-  const { frame, shape, room, markers = [], strays = [], reading, spokenReading } = props;
+function useReading({ room, hasReading }: RoomLabelProps) {
+  const format = useFormat();
+  const aspect = useMapStore((state) => state.aspect);
+  const watched = useMemo(() => (hasReading ? [room] : []), [hasReading, room]);
+  const climates = useRoomClimates(watched);
+  if (!hasReading) return {};
+  const found = pickReading(climates[room.key] ?? {}, aspect);
+  const noData = format.t('common.noData');
+  if (!found) return { reading: noData, spokenReading: noData };
+  const { metric, value, level } = found;
+  const full = format.reading(metric, value);
+  return {
+    reading: aspect === 'air' ? full : format.shortReading(metric, value),
+    spokenReading: `${full}, ${format.t(`comfort.level.${level}`)}`,
+  };
+}
+
+/** A room's name, wherever it fits. The panel lists every room, for those where it does not. */
+export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
+  const { frame, shape, room, markers = [], strays = [] } = props;
+  const { reading, spokenReading } = useReading(props);
   const { scale } = frame;
   const isNumber = /\d/.test(reading ?? '');
   const height = TYPE.tag.lineHeight + (reading ? TYPE.heading.lineHeight : 0);
@@ -75,27 +94,4 @@ function Label(props: RoomLabelProps & { reading?: string; spokenReading?: strin
       )}
     </Tappable>
   );
-}
-
-function LabelWithReading(props: RoomLabelProps) {
-  const format = useFormat();
-  const aspect = useMapStore((state) => state.aspect);
-  const found = pickReading(useRoomClimate(props.room), aspect);
-  const noData = format.t('common.noData');
-  if (!found) return <Label {...props} reading={noData} spokenReading={noData} />;
-
-  const { metric, value, level } = found;
-  const full = format.reading(metric, value);
-  return (
-    <Label
-      {...props}
-      reading={aspect === 'air' ? full : format.shortReading(metric, value)}
-      spokenReading={`${full}, ${format.t(`comfort.level.${level}`)}`}
-    />
-  );
-}
-
-/** A room's name, wherever it fits. The panel lists every room, for those where it does not. */
-export const RoomLabel = memo(function RoomLabel(props: RoomLabelProps) {
-  return props.hasReading ? <LabelWithReading {...props} /> : <Label {...props} />;
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -6,7 +7,7 @@ import { useDaylight } from '@/hooks/useDaylight';
 import { getSkyColors, useScheme } from '@/theme';
 
 /** The map's background, which follows the sun. */
-export function Sky() {
+export const Sky = memo(function Sky() {
   const [top, bottom] = getSkyColors(useScheme(), useDaylight(), GLOW_DAYLIGHT);
   return (
     <View aria-hidden testID="sky" style={StyleSheet.absoluteFill}>
@@ -21,4 +22,4 @@ export function Sky() {
       </Svg>
     </View>
   );
-}
+});

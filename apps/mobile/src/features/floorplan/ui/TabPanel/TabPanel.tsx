@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { AssistantPanel } from '@/features/assistant';
@@ -9,8 +10,9 @@ import { TabPanelSecurity } from './-Security';
 import { styles } from './TabPanel.styles';
 
 /** What the tab in front shows on the map, as a list. */
-export function TabPanel({ floor }: { floor: FloorInView }) {
-  const tab = useMapFocusStore((state) => state.tab);
+export const TabPanel = memo(function TabPanel({ floor }: { floor: FloorInView }) {
+  // The map changes first, and the list after it.
+  const tab = useDeferredValue(useMapFocusStore((state) => state.tab));
   return (
     <View testID={`panel-${tab}`} style={styles.panel}>
       {tab === 'ai' && <AssistantPanel />}
@@ -18,4 +20,4 @@ export function TabPanel({ floor }: { floor: FloorInView }) {
       {(tab === 'controls' || tab === 'environment') && <TabPanelRooms floor={floor} tab={tab} />}
     </View>
   );
-}
+});

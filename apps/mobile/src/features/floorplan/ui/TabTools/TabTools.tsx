@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { FloorInView } from '@/hooks/useFloorInView';
@@ -10,7 +11,7 @@ import { TabToolsSecurity } from './-Security';
 import { styles } from './TabTools.styles';
 
 /** One line of chips and buttons for the tab in front. */
-export function TabTools({ floor }: { floor: FloorInView }) {
+export const TabTools = memo(function TabTools({ floor }: { floor: FloorInView }) {
   const tab = useMapFocusStore((state) => state.tab);
   return (
     <View style={styles.line}>
@@ -21,4 +22,4 @@ export function TabTools({ floor }: { floor: FloorInView }) {
       </Later>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { AccessoryInfo } from '@/domain/accessory/accessory.typings';
@@ -8,18 +9,18 @@ import { Icon } from '@/ui/Icon';
 
 import { styles } from '../placement.styles';
 
-interface DeviceDotProps {
+/** Given a point of its parent, it floats centred on that. */
+interface DeviceDotProps extends Partial<Point> {
   /** Only what it is shows here, never its state. */
   accessory: AccessoryInfo;
   /** Chosen, or being dragged. */
   isInHand?: boolean;
-  /** Floats it, centred on this point of its parent. */
-  at?: Point;
   /** For end-to-end tests. */
   testID?: string;
 }
 
-export function DeviceDot({ accessory, isInHand, at, testID }: DeviceDotProps) {
+export const DeviceDot = memo(function DeviceDot(props: DeviceDotProps) {
+  const { accessory, isInHand, x, y, testID } = props;
   const palette = usePalette();
   const look = isInHand
     ? { backgroundColor: palette.button, borderColor: palette.button }
@@ -27,7 +28,7 @@ export function DeviceDot({ accessory, isInHand, at, testID }: DeviceDotProps) {
   return (
     <View
       testID={testID}
-      style={[styles.dot, look, at && [styles.floating, { left: at.x, top: at.y }]]}
+      style={[styles.dot, look, x !== undefined && [styles.floating, { left: x, top: y }]]}
     >
       <Icon
         name={getAccessoryIcon(accessory)}
@@ -36,4 +37,4 @@ export function DeviceDot({ accessory, isInHand, at, testID }: DeviceDotProps) {
       />
     </View>
   );
-}
+});

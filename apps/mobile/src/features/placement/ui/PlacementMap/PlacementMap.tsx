@@ -34,7 +34,7 @@ interface PlacementMapProps {
 function Ghost({ carrying, frame }: { carrying: Carrying; frame: Frame }) {
   const carried = useStore(carrying, (now) => (now?.from === 'plan' ? now : null));
   return (
-    carried && <DeviceDot isInHand accessory={carried.accessory} at={toLayer(frame, carried.at)} />
+    carried && <DeviceDot isInHand accessory={carried.accessory} {...toLayer(frame, carried.at)} />
   );
 }
 
@@ -97,7 +97,7 @@ export function PlacementMap({ flow, carrying, viewport }: PlacementMapProps) {
             testID={`place-dot-${accessory.id}`}
             accessory={accessory}
             isInHand={accessory.id === chosen?.id}
-            at={toLayer(frame, spot)}
+            {...toLayer(frame, spot)}
           />
         ))}
         <Ghost carrying={carrying} frame={frame} />

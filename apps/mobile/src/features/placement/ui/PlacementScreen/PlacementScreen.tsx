@@ -39,7 +39,7 @@ function Ghost({ carrying, origin }: { carrying: Carrying; origin: Point }) {
   const carried = useStore(carrying, (now) => (now?.from === 'list' ? now : null));
   return (
     carried && (
-      <DeviceDot isInHand accessory={carried.accessory} at={subtract(carried.at, origin)} />
+      <DeviceDot isInHand accessory={carried.accessory} {...subtract(carried.at, origin)} />
     )
   );
 }

@@ -1,6 +1,6 @@
 import type { AccessoryState } from '@/domain/accessory/accessory.typings';
-import type { TemperatureUnit } from '@/domain/comfort/temperatureUnit';
 import type { ActivityEntry, Cause, TimeSpan } from '@/domain/history/history.typings';
+import type { TemperatureUnit } from '@/domain/home/home.typings';
 import { MINUTE } from '@/domain/time/durations';
 
 import type { HubClient } from '../client.typings';

@@ -49,16 +49,16 @@ export const FloorMapLayers = memo(function FloorMapLayers(props: FloorMapLayers
   return (
     <>
       <FloorMapGround frame={frame} floor={geometry} isTinted={tab === 'environment'} />
-      <Later>
-        {isEvening &&
-          (tab === 'controls' || tab === 'ai') &&
-          rooms.map((shape) => {
+      {isEvening && (tab === 'controls' || tab === 'ai') && (
+        <Later>
+          {rooms.map((shape) => {
             const own = placedIn.get(shape.room.id);
             return (
               own && <RoomGlow key={shape.room.id} frame={frame} shape={shape} placements={own} />
             );
           })}
-      </Later>
+        </Later>
+      )}
       <FloorMapWalls frame={frame} floor={geometry} openShape={openShape} />
       {rooms.map((shape) => {
         const room = byDrawnId.get(shape.room.id);

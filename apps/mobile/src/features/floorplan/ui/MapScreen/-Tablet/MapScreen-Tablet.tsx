@@ -74,14 +74,17 @@ export function MapScreenTablet({ view }: { view: MapView }) {
         )}
       </View>
       <SidePanel>
-        {roomKey ? (
-          <WhileInFront>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sideDock}>
-              <OpenRoom roomKey={roomKey} />
-            </ScrollView>
-          </WhileInFront>
-        ) : (
-          <Later>
+        <Later>
+          {roomKey ? (
+            <WhileInFront>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.sideDock}
+              >
+                <OpenRoom roomKey={roomKey} />
+              </ScrollView>
+            </WhileInFront>
+          ) : (
             <ScrollView keyboardShouldPersistTaps="handled">
               {isShort ? (
                 <View style={[styles.dock, styles.sideDock]}>
@@ -97,8 +100,8 @@ export function MapScreenTablet({ view }: { view: MapView }) {
               )}
               <TabPanel floor={floor} />
             </ScrollView>
-          </Later>
-        )}
+          )}
+        </Later>
       </SidePanel>
     </View>
   );
