@@ -184,3 +184,22 @@ test('devices are dragged, tapped, skipped and kept off the map, one room at a t
   await expect(page.getByTestId('place-new')).toHaveCount(0);
   expect(hub.calls).toEqual([]);
 });
+
+test('the screens behind the editor show a new room name on the way back @tablet', async ({
+  page,
+}) => {
+  await openDemo(page);
+  await page.getByTestId('nav-rooms').click();
+  await expect(page.getByTestId('room-open-kitchen')).toContainText('Kitchen');
+  await page.getByTestId('nav-map').click();
+  await page.getByTestId('open-editor').click();
+  await page.getByRole('radio', { name: 'Kitchen', exact: true }).click();
+  await page.getByTestId('editor-rename').click();
+  await page.getByTestId('room-name').fill('Galley');
+  await page.getByTestId('room-confirm').click();
+  await page.getByTestId('plan-save').click();
+
+  await expect(page.getByTestId('room-label-kitchen')).toHaveText('Galley');
+  await page.getByTestId('nav-rooms').click();
+  await expect(page.getByTestId('room-open-kitchen')).toContainText('Galley');
+});
