@@ -3,6 +3,9 @@ import type { GestureResponderEvent } from 'react-native';
 
 import type { getWebProps as getNativeProps } from './webProps';
 
+/** As on a phone. */
+const LONG_PRESS_MS = 500;
+
 /** Lifting a finger would otherwise click whatever the long press has just opened under it. */
 function swallowRelease() {
   const done = new AbortController();
@@ -13,7 +16,16 @@ function swallowRelease() {
   document.addEventListener('pointerdown', () => done.abort(), options);
 }
 
-export const getWebProps: typeof getNativeProps = ({ role, disabled, onPress, onLongPress }) => ({
+export const getWebProps: typeof getNativeProps = ({
+  role,
+  disabled,
+  onPress,
+  onLongPress,
+  delayLongPress,
+}) => ({
+  // A phone shows a press at once, while react-native-web would wait 50 ms.
+  delayPressIn: 0,
+  delayLongPress: delayLongPress ?? LONG_PRESS_MS,
   onLongPress:
     onLongPress &&
     ((event: GestureResponderEvent) => {
