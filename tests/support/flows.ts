@@ -11,17 +11,18 @@ export interface HubLogin {
   remember?: boolean;
 }
 
+/** Parsed strictly, H takes no leading zero and HH needs one. */
+const TIME_PATTERNS = ['H:mm', 'HH:mm', 'H:mm:ss', 'HH:mm:ss'].flatMap((clock) => [
+  clock,
+  `YYYY-MM-DD ${clock}`,
+]);
+
 /**
  * Sets the page's clock, which then runs on, also across reloads. `time` is "21:30" for today, or
  * "2027-03-28 02:30", in the home's zone. Returns it in epoch milliseconds.
  */
 export async function setTime(page: Page, time: string): Promise<number> {
-  const instant = moment.tz(
-    time,
-    ['H:mm', 'YYYY-MM-DD H:mm', 'YYYY-MM-DD H:mm:ss'],
-    true,
-    TIME_ZONE,
-  );
+  const instant = moment.tz(time, TIME_PATTERNS, true, TIME_ZONE);
   if (!instant.isValid()) throw new Error(`"${time}" is neither HH:mm nor YYYY-MM-DD HH:mm`);
   await page.clock.setSystemTime(instant.valueOf());
   return instant.valueOf();
