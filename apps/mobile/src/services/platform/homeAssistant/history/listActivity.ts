@@ -1,6 +1,4 @@
-import type { AccessoryState } from '@/domain/accessory/accessory.typings';
 import type { ActivityEntry, Cause, TimeSpan } from '@/domain/history/history.typings';
-import type { TemperatureUnit } from '@/domain/home/home.typings';
 import { MINUTE } from '@/domain/time/durations';
 
 import type { HubClient } from '../client.typings';
@@ -30,17 +28,6 @@ function createSceneTracker() {
   };
 }
 
-/** A week of a large home is tens of thousands of rows, which repeat a few states. */
-function createStateReader(unit: TemperatureUnit) {
-  const known = new Map<string, AccessoryState>();
-  return ({ domain, attributes: { device_class } }: HubEntity, state: string) => {
-    const key = `${domain} ${device_class} ${state}`;
-    const read = known.get(key) ?? readState(domain, { state, attributes: { device_class } }, unit);
-    known.set(key, read);
-    return read;
-  };
-}
-
 function readCause(client: HubClient, row: Row, scene: HubEntity | undefined): Cause | null {
   const name = asText(row.context_name);
   if (row.context_domain === 'automation' && name) return { by: 'automation', name };
@@ -65,7 +52,7 @@ export async function listActivity(
   const named = [...wanted.keys(), ...client.entities.list('scene').map((each) => each.entityId)];
   const entity_ids = named.length <= MOST_NAMED_ENTITIES ? named : undefined;
   const rows = await askRecorder(client, { type: 'logbook/get_events', entity_ids }, span);
-  const readRowState = createStateReader(client.getFacts().unit);
+  const { unit } = client.getFacts();
   const scenes = createSceneTracker();
 
   return asList(rows).flatMap((item) => {
@@ -77,7 +64,8 @@ export async function listActivity(
     if (entity.domain === 'scene') scenes.noteRun(entity, at);
     const accessoryId = wanted.get(entity.entityId);
     if (!accessoryId) return [];
-    const state = readRowState(entity, row.state);
+    const attributes = { device_class: entity.attributes.device_class };
+    const state = readState(entity.domain, { state: row.state, attributes }, unit);
     return { accessoryId, at, state, cause: readCause(client, row, scenes.findScene(row, at)) };
   });
 }
