@@ -12,9 +12,10 @@ const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 /** "Tomorrow", or further off "Sat 9". */
 export function describeDay(at: number, now: number, { t, date, timeZone }: Format): string {
   const near = NEAR_DAYS[getDayOrdinal(at, timeZone) - getDayOrdinal(now, timeZone) + 1];
+  if (near) return t(`ribbon.day.${near}`);
   // A day's moments all ask for its noon, which a format that remembers then words only once.
   const noon = at - getTimeOfDay(at, timeZone) + 12 * HOUR;
-  return near ? t(`ribbon.day.${near}`) : date(noon, 'ddd D');
+  return date(noon, 'ddd D');
 }
 
 export function describeMoment(at: number, now: number, format: Format): string {

@@ -55,14 +55,15 @@ export const GuardLabel = memo(function GuardLabel({ guard, signals, whenCalm }:
   if (!first) return null;
 
   const status = getGuardStatus(members, signals);
+  const isCalm = status === 'quiet' || status === 'secure';
+  const isWanted = isSought || !isCalm;
+  if (!isWanted && whenCalm === 'nothing') return null;
+
   const tone = TONES[status];
   const words = [...new Set(members.map((member) => describeGuard(member, signals, now, format)))];
   const urgent = members.find((member) => getGuardStatus([member], signals) === status) ?? first;
   // Of a closed and locked door, the lock says more.
   const telling = status === 'secure' ? members.at(-1)! : urgent;
-  const isCalm = status === 'quiet' || status === 'secure';
-  const isWanted = isSought || !isCalm;
-  if (!isWanted && whenCalm === 'nothing') return null;
   const hasWords =
     isWanted || (whenCalm === 'words' && (status === 'secure' || first.type === 'alarm'));
   const icon = status === 'motion' ? 'motion-sensor' : getAccessoryLook(telling, palette).icon;
